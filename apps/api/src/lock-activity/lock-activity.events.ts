@@ -1,0 +1,3 @@
+export class LockActivityRecordedEvent {
+  constructor(readonly unitId: string) {}
+}

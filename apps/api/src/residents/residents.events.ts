@@ -1,0 +1,9 @@
+import type { ResidentScope } from '../common/route-decorators';
+
+export class PreferencesChangedEvent {
+  constructor(readonly scope: ResidentScope) {}
+}
+
+export class ResidentMovedOutEvent {
+  constructor(readonly scope: ResidentScope) {}
+}

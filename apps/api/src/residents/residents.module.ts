@@ -1,0 +1,10 @@
+import { Module } from '@nestjs/common';
+import { ResidentsController } from './residents.controller';
+import { ResidentsService } from './residents.service';
+
+@Module({
+  controllers: [ResidentsController],
+  providers: [ResidentsService],
+  exports: [ResidentsService],
+})
+export class ResidentsModule {}

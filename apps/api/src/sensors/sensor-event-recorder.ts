@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { isHazardValue, MINUTE_MS, SENSOR_VALUES, type SensorValue } from '@casita/contracts';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { desc, eq, sql } from 'drizzle-orm';
+import { DomainEvents } from '../common/domain-events';
+import { Database } from '../database/database';
+import { type AppliedReport, DeviceReports } from '../devices/device-reports';
+import { SensorEventChangedEvent } from './sensors.events';
+import { toSensorEvent } from './sensors.service';
+import { sensorEvents } from './sensors.table';
+
+export const DUPLICATE_WINDOW_MS = MINUTE_MS;
+
+/** Turns sensor reports into history events. */
+@Injectable()
+export class SensorEventRecorder implements OnModuleInit {
+  private readonly statements;
+
+  constructor(
+    { orm }: Database,
+    private readonly events: DomainEvents,
+    private readonly deviceReports: DeviceReports,
+  ) {
+    const deviceId = sql.placeholder('deviceId');
+    this.statements = {
+      selectNewestFirst: orm
+        .select()
+        .from(sensorEvents)
+        .where(eq(sensorEvents.deviceId, deviceId))
+        .orderBy(desc(sensorEvents.sequence))
+        .prepare(),
+      insertEvent: orm
+        .insert(sensorEvents)
+        .values({
+          id: sql.placeholder('id'),
+          unitId: sql.placeholder('unitId'),
+          deviceId,
+          deviceName: sql.placeholder('deviceName'),
+          kind: sql.placeholder('kind'),
+          value: sql.placeholder('value'),
+          isTest: sql.placeholder('isTest'),
+          occurredAt: sql.placeholder('occurredAt'),
+        })
+        .prepare(),
+    };
+  }
+
+  onModuleInit(): void {
+    this.deviceReports.on('applied', (appliedReport) => this.recordReport(appliedReport));
+  }
+
+  private recordReport(appliedReport: AppliedReport): void {
+    const { report, device, occurredAt } = appliedReport;
+    if (device.profile.type !== 'sensor' || report.reading.isAlert === undefined) return;
+
+    const kind = device.profile.sensorKind;
+    const value = SENSOR_VALUES[kind][report.reading.isAlert ? 'alert' : 'normal'];
+    if (!this.isNewEvent(appliedReport, value)) return;
+
+    const row = {
+      id: randomUUID(),
+      unitId: device.unitId,
+      deviceId: device.id,
+      deviceName: device.name,
+      kind,
+      value,
+      isTest: report.isTest,
+      occurredAt,
+      acknowledgedAt: null,
+    };
+    this.statements.insertEvent.run(row);
+    this.events.emitAfterCommit(new SensorEventChangedEvent(device.unitId, toSensorEvent(row)));
+  }
+
+  private isNewEvent(
+    { report, previousDevice, occurredAt }: AppliedReport,
+    value: SensorValue,
+  ): boolean {
+    // A sensor that has never reported counts as normal, so only a first alert is an event.
+    if (report.reading.isAlert !== (previousDevice.reading.isAlert ?? false)) return true;
+    if (!isHazardValue(value) || report.isReplay) return false;
+
+    // Some detectors never report clear, so a repeated alarm can be a new incident.
+    const lastEvent = this.statements.selectNewestFirst.get({ deviceId: previousDevice.id });
+    if (!lastEvent || occurredAt - lastEvent.occurredAt > DUPLICATE_WINDOW_MS) return true;
+    return lastEvent.isTest && !report.isTest;
+  }
+}

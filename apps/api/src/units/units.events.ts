@@ -1,0 +1,3 @@
+export class UnitChangedEvent {
+  constructor(readonly unitId: string) {}
+}
