@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import {
@@ -13,6 +14,7 @@ import {
 } from '@casita/simulators';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { eq } from 'drizzle-orm';
+import { levels } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { createApp, parseConfig } from '../src';
@@ -20,6 +22,7 @@ import { Database } from '../src/database/database';
 import { BrokerConnection } from '../src/hub/broker-connection';
 import { packetReceipts } from '../src/hub/hub.table';
 import { PushOutbox } from '../src/notifications/push-outbox';
+import { getDatabasePath } from '../src/paths';
 
 const START_TIME = Date.parse('2027-03-01T20:00:00Z');
 
@@ -75,8 +78,9 @@ export class TestApi {
     await this.app.close();
   }
 
-  async restartServer() {
+  async restartServer(actWhileStopped?: () => unknown) {
     await this.stopServer();
+    await actWhileStopped?.();
     await this.startServer();
     await this.waitForIdle();
   }
@@ -123,7 +127,11 @@ export class TestApi {
     }
   }
 
-  private waitForSubscription(isSubscribed: boolean) {
+  listErrorLogs() {
+    return this.logLines.filter((line) => JSON.parse(line).level >= levels.values.error);
+  }
+
+  waitForSubscription(isSubscribed: boolean) {
     return waitUntil(() => this.app.get(BrokerConnection).isSubscribed === isSubscribed);
   }
 
@@ -151,6 +159,13 @@ export class TestApi {
     await waitUntil(() => findMarkerIndex() >= 0);
     hub.receivedCommands.splice(findMarkerIndex(), 1);
   }
+}
+
+/** Returns the database files and the log as one Latin-1 string, to search for secrets. */
+export function readStoredBytes(api: TestApi) {
+  const databasePath = getDatabasePath(api.simulators.environment.DATA_DIRECTORY);
+  const files = [databasePath, `${databasePath}-wal`].map((path) => readFileSync(path, 'latin1'));
+  return [...files, ...api.logLines].join('\n');
 }
 
 /** Everything that it starts is stopped when the current test ends. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { InvitationRequest } from '@casita/contracts';
+import { HOUR_MS, type InvitationRequest, toIsoString } from '@casita/contracts';
 import {
   type GrantOptions,
   type SampleDevices,
@@ -8,6 +8,7 @@ import {
   waitUntil,
 } from '@casita/simulators';
 import { startTestApi, type TestApi } from './test-api';
+import { createTestImage } from './test-photo';
 import { openTestSocket } from './test-socket';
 
 /** One signed-in phone of a resident. */
@@ -71,6 +72,31 @@ export class TestResident {
       .delete(`/platform/residents/${this.id}/lock-access/${lock.id}`)
       .expect(204);
     await this.api.waitForIdle();
+  }
+
+  postGuestPin(lock: SimulatedDevice, fields: object = {}) {
+    const now = this.api.clock.now();
+    const request = {
+      guestName: 'Marta',
+      validFrom: toIsoString(now),
+      validTo: toIsoString(now + 4 * HOUR_MS),
+    };
+    return this.http.post(`/lock/${lock.id}/guest-pins`).send({ ...request, ...fields });
+  }
+
+  async createGuestPin(lock: SimulatedDevice, fields: object = {}) {
+    const { body } = await this.postGuestPin(lock, fields).expect(201);
+    await this.api.waitForIdle();
+    return body;
+  }
+
+  postPhoto(bytes: Buffer) {
+    return this.http.post('/photos').attach('photo', bytes, 'photo.jpg');
+  }
+
+  /** Returns the photo's url. */
+  async uploadPhoto() {
+    return (await this.postPhoto(await createTestImage().jpeg().toBuffer()).expect(201)).body.url;
   }
 
   async moveOut() {
@@ -169,6 +195,12 @@ export async function startOccupiedUnit(...deviceKeys: Array<keyof SampleDevices
   await api.waitForIdle();
   unit.hub.receivedCommands.length = 0;
   return { api, unit, hub: unit.hub, resident, ...unit.devices };
+}
+
+export async function startUnitWithPush(...deviceKeys: Array<keyof SampleDevices>) {
+  const context = await startOccupiedUnit(...deviceKeys);
+  await context.resident.registerPushToken();
+  return context;
 }
 
 export function listSetPayloads(unit: SampleUnit) {

@@ -1,0 +1,199 @@
+import { HOUR_MS, SECOND_MS } from '@casita/contracts';
+import { describe, expect, it } from 'vitest';
+import { createTestResident, listSetPayloads, startOccupiedUnit } from '../../test/test-resident';
+
+const RETRY_DELAY_MS = 15 * SECOND_MS;
+
+async function startWithKeypadLock() {
+  const { api, unit, hub, resident, zigbeeLock: lock } = await startOccupiedUnit('zigbeeLock');
+  return {
+    api,
+    unit,
+    hub,
+    resident,
+    lock,
+    getSlots: () => Object.fromEntries(lock.pinsBySlot),
+    fetchPinStatus: async () => (await resident.fetchJson(`/lock/${lock.id}/access`)).pinStatus,
+    listRevocations: async () => (await api.platformClient.getUnit(unit.id)).pendingRevocations,
+  };
+}
+
+describe('writing a PIN', () => {
+  it('uses slot 10 and keeps leading zeros', async () => {
+    const { resident, lock, getSlots } = await startWithKeypadLock();
+
+    await resident.grantAccess(lock, { pin: '0042' });
+
+    expect(getSlots()).toEqual({ 10: '0042' });
+  });
+
+  it('is active once a read confirms the slot', async () => {
+    const { resident, lock, fetchPinStatus } = await startWithKeypadLock();
+
+    await resident.grantAccess(lock);
+
+    expect(await fetchPinStatus()).toBe('active');
+  });
+
+  it('is pending while the lock does not answer', async () => {
+    const { resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    lock.behavior = 'never_respond';
+
+    await resident.grantAccess(lock);
+
+    expect(await fetchPinStatus()).toBe('pending');
+  });
+
+  it('is retried when the lock did not answer', async () => {
+    const { api, resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    lock.behavior = 'never_respond';
+    await resident.grantAccess(lock);
+    lock.behavior = 'respond';
+
+    await api.advanceTime(RETRY_DELAY_MS);
+
+    expect(await fetchPinStatus()).toBe('active');
+  });
+
+  it('skips a slot that holds a code of someone else', async () => {
+    const { resident, lock, getSlots } = await startWithKeypadLock();
+    lock.pinsBySlot.set(10, '9999');
+
+    await resident.grantAccess(lock, { pin: '1357' });
+
+    expect(getSlots()).toEqual({ 10: '9999', 11: '1357' });
+  });
+
+  it('fails after three rejected writes', async () => {
+    const { api, unit, resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    lock.rejectsPinWrites = true;
+    await resident.grantAccess(lock);
+
+    await api.advanceTime(RETRY_DELAY_MS);
+
+    expect({ pinStatus: await fetchPinStatus(), writeCount: listSetPayloads(unit).length }).toEqual(
+      {
+        pinStatus: 'failed',
+        writeCount: 3,
+      },
+    );
+  });
+
+  it.each([
+    [HOUR_MS - 1, 0],
+    [HOUR_MS, 1],
+    [2 * HOUR_MS + 1, 0],
+  ])(
+    'for a window from 1 to 2 hours leaves, after %i ms, %i PINs',
+    async (elapsedMs, expectedCount) => {
+      const { api, resident, lock } = await startWithKeypadLock();
+      const now = api.clock.now();
+      await resident.grantAccess(lock, { validFrom: now + HOUR_MS, validTo: now + 2 * HOUR_MS });
+
+      await api.advanceTime(elapsedMs);
+
+      expect(lock.pinsBySlot.size).toBe(expectedCount);
+    },
+  );
+
+  it('replaces a changed PIN', async () => {
+    const { resident, lock } = await startWithKeypadLock();
+    await resident.grantAccess(lock, { pin: '1111' });
+
+    await resident.grantAccess(lock, { pin: '2222' });
+
+    expect([...lock.pinsBySlot.values()]).toEqual(['2222']);
+  });
+
+  it('does not confirm a changed PIN from the slot of the old one', async () => {
+    const { resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    await resident.grantAccess(lock, { pin: '1111' });
+    lock.rejectsPinWrites = true;
+
+    await resident.grantAccess(lock, { pin: '2222' });
+
+    expect(await fetchPinStatus()).not.toBe('active');
+  });
+
+  it('restores a PIN that a roommate shared once the roommate moves out', async () => {
+    const { api, unit, resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    const roommate = await createTestResident(api, unit);
+    await roommate.grantAccess(lock, { pin: '1111' });
+    await resident.grantAccess(lock, { pin: '1111' });
+
+    await roommate.moveOut();
+
+    expect(await fetchPinStatus()).toBe('active');
+  });
+});
+
+describe('deleting a PIN', () => {
+  async function revokeWhileHubIsOffline() {
+    const context = await startWithKeypadLock();
+    await context.resident.grantAccess(context.lock);
+    await context.hub.disconnectHub();
+    await context.resident.revokeAccess(context.lock);
+    return context;
+  }
+
+  it('happens when the window closes', async () => {
+    const { api, resident, lock, getSlots } = await startWithKeypadLock();
+    await resident.grantAccess(lock, { validTo: api.clock.now() + HOUR_MS });
+
+    await api.advanceTime(HOUR_MS + 1);
+
+    expect(getSlots()).toEqual({});
+  });
+
+  it('happens at start-up when the window closed while the API was stopped', async () => {
+    const { api, resident, lock, getSlots } = await startWithKeypadLock();
+    await resident.grantAccess(lock, { validTo: api.clock.now() + HOUR_MS });
+
+    await api.restartServer(() => api.clock.advanceTime(2 * HOUR_MS));
+
+    expect(getSlots()).toEqual({});
+  });
+
+  it('stays a pending revocation while the hub is offline', async () => {
+    const { listRevocations } = await revokeWhileHubIsOffline();
+
+    expect(await listRevocations()).toMatchObject([{ confirmedBy: 'lock' }]);
+  });
+
+  it('completes when the hub returns, also after an API restart', async () => {
+    const { api, hub, getSlots, listRevocations } = await revokeWhileHubIsOffline();
+    await api.restartServer();
+
+    await hub.connectHub();
+
+    await api.waitForIdle();
+    expect({ slots: getSlots(), revocations: await listRevocations() }).toEqual({
+      slots: {},
+      revocations: [],
+    });
+  });
+
+  it('is retried until a read confirms it', async () => {
+    const { api, resident, lock, getSlots } = await startWithKeypadLock();
+    await resident.grantAccess(lock);
+    lock.rejectsPinWrites = true;
+    await resident.revokeAccess(lock);
+    for (let retry = 0; retry < 4; retry += 1) await api.advanceTime(RETRY_DELAY_MS);
+    lock.rejectsPinWrites = false;
+
+    await api.advanceTime(RETRY_DELAY_MS);
+
+    expect(getSlots()).toEqual({});
+  });
+
+  it('happens for every resident when the lock is unassigned', async () => {
+    const { api, unit, resident, lock, getSlots } = await startWithKeypadLock();
+    await resident.grantAccess(lock);
+    await (await createTestResident(api, unit)).grantAccess(lock, { pin: '550011' });
+
+    await api.platform.delete(`/platform/devices/${lock.id}`).expect(204);
+
+    await api.waitForIdle();
+    expect(getSlots()).toEqual({});
+  });
+});
