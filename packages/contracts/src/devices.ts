@@ -15,7 +15,7 @@ export type DeviceType = z.infer<typeof deviceTypeSchema>;
 export const thermostatModeSchema = z.enum(['cool', 'heat', 'auto', 'off']);
 export type ThermostatMode = z.infer<typeof thermostatModeSchema>;
 
-const lockStateSchema = z.enum(['locked', 'unlocked', 'unknown']);
+export const lockStateSchema = z.enum(['locked', 'unlocked', 'unknown']);
 export type LockState = z.infer<typeof lockStateSchema>;
 
 const baseDeviceSchema = z.object({

@@ -1,0 +1,14 @@
+export * from './client-provider';
+export * from './command-tracker';
+export * from './http-client';
+export { isPersistedQuery } from './query-keys';
+export * from './realtime-connection';
+export * from './resident-client';
+export * from './resources/account';
+export * from './resources/auth';
+export * from './resources/connection';
+export * from './resources/devices';
+export * from './resources/lock';
+export type { PagedList, Resource } from './resources/resource';
+export * from './resources/sensors';
+export * from './resources/tickets';
