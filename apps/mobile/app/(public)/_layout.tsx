@@ -1,0 +1,3 @@
+export { PublicLayout as default } from '../../src/shell/public-layout';
+
+export const unstable_settings = { anchor: 'welcome' };

@@ -1,0 +1,1 @@
+export { SignInCodeScreen as default } from '../../src/auth/sign-in-code-screen';

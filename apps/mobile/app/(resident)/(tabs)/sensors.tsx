@@ -1,0 +1,1 @@
+export { SensorsScreen as default } from '../../../src/sensors/sensors-screen';

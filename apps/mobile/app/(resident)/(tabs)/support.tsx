@@ -1,0 +1,1 @@
+export { TicketListScreen as default } from '../../../src/tickets/ticket-list-screen';

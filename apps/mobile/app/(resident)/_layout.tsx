@@ -1,0 +1,3 @@
+export { ResidentLayout as default } from '../../src/shell/resident-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

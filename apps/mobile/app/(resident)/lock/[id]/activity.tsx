@@ -1,0 +1,1 @@
+export { LockActivityScreen as default } from '../../../../src/lock/lock-activity-screen';

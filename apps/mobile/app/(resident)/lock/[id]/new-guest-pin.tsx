@@ -1,0 +1,1 @@
+export { NewGuestPinScreen as default } from '../../../../src/lock/new-guest-pin-screen';

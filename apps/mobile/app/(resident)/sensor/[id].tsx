@@ -1,0 +1,1 @@
+export { SensorHistoryScreen as default } from '../../../src/sensors/sensor-history-screen';

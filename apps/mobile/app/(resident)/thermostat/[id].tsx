@@ -1,0 +1,1 @@
+export { ThermostatScreen as default } from '../../../src/thermostat/thermostat-screen';

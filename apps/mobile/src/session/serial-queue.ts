@@ -1,0 +1,10 @@
+/** Runs asynchronous tasks one at a time, in the order in which they were added. */
+export class SerialQueue {
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task, task);
+    this.lastTask = result;
+    return result;
+  }
+}

@@ -1,0 +1,42 @@
+import { Button, Column, EmptyState } from '@casita/ui';
+import type { ReactNode } from 'react';
+import { Screen } from '../components/screen';
+import { useLocale } from '../i18n/locale-context';
+import { SessionProviders } from './session-providers';
+
+const ICONS = {
+  crash: 'construct-outline',
+  notFound: 'compass-outline',
+  storageUnavailable: 'lock-closed-outline',
+} as const;
+
+interface NoticeProps {
+  notice: keyof typeof ICONS;
+  onAction(): void;
+}
+
+function NoticeContent({ notice, onAction }: NoticeProps): ReactNode {
+  const { getText } = useLocale();
+  return (
+    <Screen kind="standalone">
+      <Column isFlexible style={{ justifyContent: 'center' }}>
+        <EmptyState
+          icon={ICONS[notice]}
+          title={getText(`notices.${notice}.title`)}
+          message={getText(`notices.${notice}.message`)}
+        >
+          <Button label={getText(`notices.${notice}.action`)} onPress={onAction} />
+        </EmptyState>
+      </Column>
+    </Screen>
+  );
+}
+
+/** A full-screen message outside both route groups. */
+export function NoticeScreen(props: NoticeProps): ReactNode {
+  return (
+    <SessionProviders>
+      <NoticeContent {...props} />
+    </SessionProviders>
+  );
+}
