@@ -253,6 +253,7 @@ CREATE TABLE `sensor_events` (
 	`value` text NOT NULL,
 	`is_test` integer NOT NULL,
 	`occurred_at` integer NOT NULL,
+	`hub_timestamp` integer,
 	`acknowledged_at` integer
 );
 --> statement-breakpoint

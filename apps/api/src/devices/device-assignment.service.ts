@@ -77,13 +77,13 @@ export class DeviceAssignmentService {
       this.events.emitAfterCommit(new DeviceChangedEvent(device));
       if (stored) {
         const { reading, reportedAt } = stored;
-        // An alert that is still active is dated now, so that the current residents see it.
-        const queuedAt = reading.isAlert ? null : reportedAt;
         this.reports.applyReading({
           unitId,
           discoveryId,
           reading,
-          queuedAt,
+          hubTimestamp: reportedAt,
+          // An alert that is still active is dated now, so that the current residents see it.
+          mayBeQueued: !reading.isAlert,
           isReplay: true,
           isTest: false,
         });

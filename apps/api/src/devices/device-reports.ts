@@ -2,7 +2,12 @@ import { EventEmitter } from 'node:events';
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AppClock } from '../common/app-clock';
-import type { DeviceProfile, DiscoveredEndpoint, ReadingReport } from '../hub/hub.types';
+import type {
+  DeviceProfile,
+  DiscoveredEndpoint,
+  ReadingReport,
+  ReportTiming,
+} from '../hub/hub.types';
 import { HubGateway } from '../hub/hub-gateway';
 import { HubReports } from '../hub/hub-reports';
 import { DevicesService } from './devices.service';
@@ -19,14 +24,14 @@ export interface AppliedReport {
 /** Returns true when `report` confirms the open command of `device`, which includes the report. */
 type ConfirmationCheck = (device: DeviceRow, report: ReadingReport) => boolean;
 
-/** A hub's clock can jump, so `queuedAt` counts only between the previous report and now. */
+/** A hub's clock can jump, so `hubTimestamp` counts only between the previous report and now. */
 export function getOccurredAt(
   { lastUpdateAt }: DeviceRow,
-  queuedAt: number | null,
+  { hubTimestamp, mayBeQueued }: ReportTiming,
   now: number,
 ): number {
-  if (queuedAt === null || lastUpdateAt === null) return now;
-  return queuedAt >= lastUpdateAt && queuedAt <= now ? queuedAt : now;
+  if (!mayBeQueued || hubTimestamp === null || lastUpdateAt === null) return now;
+  return hubTimestamp >= lastUpdateAt && hubTimestamp <= now ? hubTimestamp : now;
 }
 
 export function isSwitchOrOutlet(type: DeviceProfile['type']): type is 'switch' | 'outlet' {
@@ -71,7 +76,7 @@ export class DeviceReports
     const reading = { ...previousDevice.reading, ...report.reading };
     if (report.isReplay && isDeepStrictEqual(reading, previousDevice.reading)) return;
 
-    const occurredAt = getOccurredAt(previousDevice, report.queuedAt, now);
+    const occurredAt = getOccurredAt(previousDevice, report, now);
     const device = this.devices.updateDevice(previousDevice, {
       reading,
       lastUpdateAt: occurredAt,

@@ -78,13 +78,18 @@ export interface DiscoveredEndpoint extends EndpointAddress {
   connectivity: Connectivity;
 }
 
-export interface ReadingReport extends EndpointAddress {
+export interface ReportTiming {
+  /** When the hub received the report, by its own clock. */
+  hubTimestamp: number | null;
+  /** The report arrived soon after a reconnection, so it may have waited in a queue. */
+  mayBeQueued: boolean;
+}
+
+export interface ReadingReport extends EndpointAddress, ReportTiming {
   reading: DeviceReading;
   /** A stored copy of an earlier report, which confirms no command and repeats no alarm. */
   isReplay: boolean;
   isTest: boolean;
-  /** The hub's timestamp, set only when the report may have been queued during an outage. */
-  queuedAt: number | null;
 }
 
 export interface CommandResultReport extends EndpointAddress {
@@ -104,7 +109,6 @@ export type LockOperation = { action: LockAction } & (
   | { trigger: 'bluetooth'; authorizationId: number }
 );
 
-export interface LockOperationReport extends EndpointAddress {
+export interface LockOperationReport extends EndpointAddress, ReportTiming {
   operation: LockOperation;
-  queuedAt: number | null;
 }

@@ -64,7 +64,7 @@ export class LockActivityService implements OnModuleInit {
     const lock = this.devices.findDeviceByAddress(report);
     if (!lock) return;
 
-    const occurredAt = getOccurredAt(lock, report.queuedAt, this.clock.now());
+    const occurredAt = getOccurredAt(lock, report, this.clock.now());
     const recentEntry = this.findSameMovement(lock, report.operation.action, occurredAt);
     if (recentEntry?.isInferred) {
       this.database.orm

@@ -40,6 +40,7 @@ export class SensorEventRecorder implements OnModuleInit {
           value: sql.placeholder('value'),
           isTest: sql.placeholder('isTest'),
           occurredAt: sql.placeholder('occurredAt'),
+          hubTimestamp: sql.placeholder('hubTimestamp'),
         })
         .prepare(),
     };
@@ -66,6 +67,7 @@ export class SensorEventRecorder implements OnModuleInit {
       value,
       isTest: report.isTest,
       occurredAt,
+      hubTimestamp: report.hubTimestamp,
       acknowledgedAt: null,
     };
     this.statements.insertEvent.run(row);
@@ -82,7 +84,10 @@ export class SensorEventRecorder implements OnModuleInit {
 
     // Some detectors never report clear, so a repeated alarm can be a new incident.
     const lastEvent = this.statements.selectNewestFirst.get({ deviceId: previousDevice.id });
-    if (!lastEvent || occurredAt - lastEvent.occurredAt > DUPLICATE_WINDOW_MS) return true;
-    return lastEvent.isTest && !report.isTest;
+    if (!lastEvent || (lastEvent.isTest && !report.isTest)) return true;
+
+    // After an outage, a hub resends the one report for which it has no acknowledgement.
+    const isResent = report.hubTimestamp !== null && report.hubTimestamp === lastEvent.hubTimestamp;
+    return !isResent && occurredAt - lastEvent.occurredAt > DUPLICATE_WINDOW_MS;
   }
 }

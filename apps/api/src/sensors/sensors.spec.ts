@@ -83,6 +83,10 @@ describe('sensor history', () => {
     ['a hub restart', ({ hub }) => hub.publishRetainedTopics()],
     ['an API restart', ({ api }) => api.restartServer()],
     [
+      'a resent report',
+      ({ smoke, event }) => smoke.publishPayload({ smoke: true, last_seen: event.occurredAt }),
+    ],
+    [
       'a rename',
       ({ hub, smoke }) => {
         hub.publishReport(`zigbee2mqtt/${smoke.friendlyName}`, '', { retain: true });

@@ -19,6 +19,7 @@ export const sensorEvents = sqliteTable(
     value: text().$type<SensorValue>().notNull(),
     isTest: integer({ mode: 'boolean' }).notNull(),
     occurredAt: integer().notNull(),
+    hubTimestamp: integer(),
     acknowledgedAt: integer(),
   },
   (table) => [

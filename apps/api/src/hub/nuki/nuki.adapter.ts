@@ -3,7 +3,7 @@ import { LOCK_ACTION_CODES } from '@casita/nuki';
 import { Injectable } from '@nestjs/common';
 import { AppClock } from '../../common/app-clock';
 import type { HubNodeRow, NodeEndpoint } from '../hub.table';
-import type { DeviceReading, HubCommand } from '../hub.types';
+import type { DeviceReading, HubCommand, ReportTiming } from '../hub.types';
 import { getEndpointAddress, HubNodesService } from '../hub-nodes.service';
 import { HubReports } from '../hub-reports';
 import { HubsService } from '../hubs.service';
@@ -17,6 +17,8 @@ import { parseNukiReport } from './nuki-payloads';
 
 const MAX_LOCKS_PER_HUB = 16;
 const SUBTOPIC_PATTERN = /^([0-9A-Fa-f]{1,8})\/(\w+)$/;
+
+const NO_TIMESTAMP: ReportTiming = { hubTimestamp: null, mayBeQueued: false };
 
 const LOCK_ENDPOINT: NodeEndpoint = {
   key: 'lock',
@@ -59,7 +61,7 @@ export class NukiAdapter implements ProtocolAdapter {
           reading: report.reading,
           isReplay: message.isRetained,
           isTest: false,
-          queuedAt: null,
+          ...NO_TIMESTAMP,
         });
         return;
       case 'commandResult':
@@ -116,7 +118,7 @@ export class NukiAdapter implements ProtocolAdapter {
     this.nodes.updateNode(node, { announcedOperation: null });
     if (isComplete && this.clock.now() - announcedAt <= MINUTE_MS) {
       const address = getEndpointAddress(node, LOCK_ENDPOINT);
-      this.reports.emit('lockOperation', { ...address, operation, queuedAt: null });
+      this.reports.emit('lockOperation', { ...address, ...NO_TIMESTAMP, operation });
     }
   }
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import type { HubNodeRow, NodeEndpoint } from '../hub.table';
-import type { EndpointAddress, HubCommand } from '../hub.types';
+import type { EndpointAddress, HubCommand, ReportTiming } from '../hub.types';
 import { getEndpointAddress, HubNodesService } from '../hub-nodes.service';
 import { HubReports } from '../hub-reports';
 import { HubsService } from '../hubs.service';
@@ -161,10 +161,10 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
     }
 
     const { mayBeQueued } = this.hubs.recordActivity(message);
-    const queuedAt = mayBeQueued ? parseLastSeen(payload) : null;
+    const hubTimestamp = parseLastSeen(payload);
     const lock = node.endpoints.find(({ profile }) => profile.type === 'lock');
     if (lock && !message.isRetained) {
-      this.emitLockReports(getEndpointAddress(node, lock), payload, queuedAt);
+      this.emitLockReports(getEndpointAddress(node, lock), payload, { hubTimestamp, mayBeQueued });
     }
     for (const { endpoint, reading } of validResults) {
       this.reports.emit('reading', {
@@ -172,7 +172,8 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
         reading,
         isReplay: message.isRetained,
         isTest: payload.test === true,
-        queuedAt,
+        hubTimestamp,
+        mayBeQueued,
       });
     }
   }
@@ -180,10 +181,10 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
   private emitLockReports(
     address: EndpointAddress,
     payload: StatePayload,
-    queuedAt: number | null,
+    timing: ReportTiming,
   ): void {
     const operation = parseLockOperation(payload);
-    if (operation) this.reports.emit('lockOperation', { ...address, operation, queuedAt });
+    if (operation) this.reports.emit('lockOperation', { ...address, ...timing, operation });
     for (const slot of parsePinSlots(payload))
       this.reports.emit('pinSlot', { ...address, ...slot });
   }
