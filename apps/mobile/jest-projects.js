@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 /** Returns one Jest project for each of jest-expo's iOS and Android presets. */
 exports.createPlatformProjects = (projectConfig) =>
   ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

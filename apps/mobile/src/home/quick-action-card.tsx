@@ -1,5 +1,14 @@
 import type { LockDevice, ThermostatDevice } from '@casita/contracts';
-import { Card, Column, IconCircle, type IconName, Row, type Tone, Touchable } from '@casita/ui';
+import {
+  Card,
+  Column,
+  IconCircle,
+  type IconName,
+  Row,
+  spacing,
+  type Tone,
+  Touchable,
+} from '@casita/ui';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

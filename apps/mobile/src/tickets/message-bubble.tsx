@@ -1,6 +1,6 @@
 import { Button, Column, Row, radius, spacing, Text, Touchable, usePalette } from '@casita/ui';
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ConfirmButton } from '../components/confirm-button';
 import { joinDetails } from '../i18n/locale';

@@ -78,7 +78,9 @@ export class SimulatedNukiLock extends SimulatedDevice {
         runMotor: (action, authorizationId) =>
           this.moveBolt(action, Trigger.bluetooth, authorizationId),
       },
-      sendIndication,
+      (fragment) => {
+        if (this.behavior !== 'never_respond') sendIndication(fragment);
+      },
     );
   }
 

@@ -1,4 +1,3 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +5,7 @@ import { usePalette } from '../theme';
 import { radius, spacing } from '../tokens';
 import { Card } from './card';
 import { Column, Row } from './layout';
+import { MotionView } from './motion-view';
 
 const TITLE_WIDTHS = ['55%', '70%', '45%'] as const;
 
@@ -17,7 +17,7 @@ function Placeholder({ width, height }: { width: DimensionValue; height: number 
 export function SkeletonList({ accessibilityLabel }: { accessibilityLabel: string }): ReactNode {
   const prefersReducedMotion = useReducedMotion();
   return (
-    <MotiView
+    <MotionView
       accessible
       role="progressbar"
       aria-label={accessibilityLabel}
@@ -37,6 +37,6 @@ export function SkeletonList({ accessibilityLabel }: { accessibilityLabel: strin
           </Row>
         </Card>
       ))}
-    </MotiView>
+    </MotionView>
   );
 }

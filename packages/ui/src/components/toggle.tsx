@@ -1,9 +1,9 @@
-import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '../haptics';
 import { usePalette } from '../theme';
 import { fixedColors, radius } from '../tokens';
+import { MotionView } from './motion-view';
 import { Touchable } from './touchable';
 
 const THUMB_TRAVEL = 20;
@@ -30,7 +30,7 @@ export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: Toggl
       }}
     >
       <View style={[styles.track, { backgroundColor: isOn ? brand : outline }]}>
-        <MotiView
+        <MotionView
           animate={{ translateX: isOn ? THUMB_TRAVEL : 0 }}
           transition={{ type: 'timing', duration: 150 }}
           style={styles.thumb}

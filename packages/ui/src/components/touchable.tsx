@@ -1,8 +1,8 @@
-import { MotiView } from 'moti';
 import { type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE } from '../tokens';
+import { MotionView } from './motion-view';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
@@ -28,7 +28,7 @@ export function Touchable({
       onPressOut={() => setIsPressed(false)}
       {...props}
     >
-      <MotiView
+      <MotionView
         animate={{ scale: isPressed && !prefersReducedMotion ? 0.97 : 1 }}
         transition={{ type: 'spring', damping: 22, stiffness: 380, mass: 0.6 }}
         style={[
@@ -39,7 +39,7 @@ export function Touchable({
         ]}
       >
         {children}
-      </MotiView>
+      </MotionView>
     </Pressable>
   );
 }

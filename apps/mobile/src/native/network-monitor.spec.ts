@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createNetworkMonitor } from './network-monitor';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+describe('createNetworkMonitor', () => {
+  it('turns the reachability probe off', () => {
+    createNetworkMonitor();
+
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  });
+
+  it.each([
+    [{ isConnected: true, isInternetReachable: false }, true],
+    [{ isConnected: null }, true],
+    [{ isConnected: false }, false],
+  ])('reports %j as %s', (state, expectedIsConnected) => {
+    const callback = jest.fn();
+    createNetworkMonitor().onChange(callback);
+
+    NetInfo.addEventListener.mock.lastCall[0](state);
+
+    expect(callback).toHaveBeenCalledWith(expectedIsConnected);
+  });
+});
