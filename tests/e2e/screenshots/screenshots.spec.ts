@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { REPOSITORY_DIRECTORY, test } from '../support/dev-server';
+import { test } from '../support/dev-server';
+import { REPOSITORY_DIRECTORY } from '../support/server-process';
 import { SCENARIOS } from './scenarios';
 import { ScreenRecorder } from './screen-recorder';
 

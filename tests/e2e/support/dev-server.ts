@@ -1,10 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { waitUntil } from '@casita/simulators';
 import { test as baseTest } from '@playwright/test';
 
-export const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../../..');
+import { REPOSITORY_DIRECTORY } from './server-process';
 
 const FIRST_PORT = 14_000;
 const PORTS_PER_WORKER = 10;
