@@ -9,7 +9,7 @@ CREATE TABLE `sign_in_codes` (
 --> statement-breakpoint
 CREATE INDEX `sign_in_codes_resident` ON `sign_in_codes` (`resident_id`);--> statement-breakpoint
 CREATE TABLE `commands` (
-	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
 	`resident_id` text NOT NULL,
 	`device_id` text NOT NULL,
@@ -23,7 +23,6 @@ CREATE TABLE `commands` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `commands_id` ON `commands` (`resident_id`,`id`);--> statement-breakpoint
 CREATE INDEX `commands_device` ON `commands` (`device_id`);--> statement-breakpoint
-CREATE INDEX `commands_created` ON `commands` (`created_at`);--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`unit_id` text NOT NULL,
@@ -67,7 +66,6 @@ CREATE TABLE `hub_nodes` (
 	PRIMARY KEY(`unit_id`, `hardware_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `hub_nodes_topic` ON `hub_nodes` (`unit_id`,`topic_name`);--> statement-breakpoint
 CREATE TABLE `hubs` (
 	`unit_id` text PRIMARY KEY NOT NULL,
 	`is_connected` integer DEFAULT false NOT NULL,
@@ -81,9 +79,8 @@ CREATE TABLE `hubs` (
 );
 --> statement-breakpoint
 CREATE TABLE `packet_receipts` (
-	`sequence` integer PRIMARY KEY NOT NULL,
-	`message_id` integer NOT NULL,
-	`checksum` integer NOT NULL
+	`total_packet_count` integer PRIMARY KEY NOT NULL,
+	`fingerprints` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `unmatched_messages` (
@@ -164,7 +161,7 @@ CREATE TABLE `lock_activity` (
 	`action` text NOT NULL,
 	`source` text NOT NULL,
 	`actor_name` text,
-	`command_sequence` integer,
+	`command_id` text,
 	`notice` text,
 	`is_inferred` integer NOT NULL,
 	`occurred_at` integer NOT NULL,

@@ -24,8 +24,9 @@ import { UnitManagementModule } from './unit-management/unit-management.module';
 
 @Module({
   imports: [
-    AuthModule,
+    // Express tries routes in order, and a command is the most latency-sensitive request.
     CommandsModule,
+    AuthModule,
     HealthModule,
     LockActivityModule,
     NotificationsModule,

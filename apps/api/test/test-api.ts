@@ -13,7 +13,7 @@ import {
   waitUntil,
 } from '@casita/simulators';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { eq } from 'drizzle-orm';
+import { like } from 'drizzle-orm';
 import { levels } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
@@ -145,7 +145,11 @@ export class TestApi {
     await hub.flushReports();
     const checksum = crc32(marker, crc32(`units/${id}/test/marker`));
     await waitUntil(() =>
-      this.orm.select().from(packetReceipts).where(eq(packetReceipts.checksum, checksum)).get(),
+      this.orm
+        .select()
+        .from(packetReceipts)
+        .where(like(packetReceipts.fingerprints, `%:${checksum}"%`))
+        .get(),
     );
   }
 

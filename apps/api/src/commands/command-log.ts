@@ -138,9 +138,17 @@ export class CommandLog implements OnModuleInit {
   }
 
   private pruneCommands(): void {
-    this.database.orm
+    const { orm } = this.database;
+    // Rows are in creation order, so this needs no index on createdAt.
+    const oldestRetained = orm
+      .select()
+      .from(commands)
+      .where(gte(commands.createdAt, this.clock.now() - RETENTION_MS))
+      .orderBy(commands.sequence)
+      .get();
+    orm
       .delete(commands)
-      .where(lt(commands.createdAt, this.clock.now() - RETENTION_MS))
+      .where(lt(commands.sequence, oldestRetained?.sequence ?? Number.MAX_SAFE_INTEGER))
       .run();
   }
 }

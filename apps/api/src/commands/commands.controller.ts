@@ -19,12 +19,12 @@ export class CommandsController {
 
   @Post('devices/:id/commands')
   @SuccessResponse(202, commandSchema)
-  submitCommand(
+  async submitCommand(
     @CurrentSession() session: ActiveSession,
     @Param('id') deviceId: string,
     @Body({ schema: commandRequestSchema }) request: CommandRequest,
-  ): Command {
-    return toCommand(this.commands.submitCommand(session, deviceId, request));
+  ): Promise<Command> {
+    return toCommand(await this.commands.submitCommand(session, deviceId, request));
   }
 
   @Get('commands/:id')

@@ -58,6 +58,14 @@ export class CommandsService implements OnModuleInit {
   submitCommand(
     session: ActiveSession,
     deviceId: string,
+    request: CommandRequest,
+  ): Promise<CommandRow> {
+    return this.database.scheduleTransaction(() => this.createCommand(session, deviceId, request));
+  }
+
+  private createCommand(
+    session: ActiveSession,
+    deviceId: string,
     { id, ...change }: CommandRequest,
   ): CommandRow {
     const device = this.devices.getVisibleDevice(session, deviceId);
@@ -74,26 +82,24 @@ export class CommandsService implements OnModuleInit {
 
     const isSerial = device.profile.type === 'lock' && device.profile.requiresSerialCommands;
     this.monitoredDeviceIds.add(device.id);
-    return this.database.runTransaction(() => {
-      const status = replaced && isSerial ? 'queued' : 'sent';
-      if (status === 'sent')
-        this.hubGateway.sendCommand(device, { type: 'write', writes: plan.writes });
-      if (replaced)
-        this.log.updateStatus(device.unitId, replaced, {
-          status: 'failed',
-          failureReason: 'superseded',
-        });
-      else this.devices.updateDevice(device, { hasOpenCommand: true });
-
-      const { residentId } = session;
-      return this.log.insertCommand(device.unitId, {
-        id,
-        residentId,
-        deviceId,
-        plan,
-        status,
-        createdAt: this.clock.now(),
+    const status = replaced && isSerial ? 'queued' : 'sent';
+    if (status === 'sent')
+      this.hubGateway.sendCommand(device, { type: 'write', writes: plan.writes });
+    if (replaced)
+      this.log.updateStatus(device.unitId, replaced, {
+        status: 'failed',
+        failureReason: 'superseded',
       });
+    else this.devices.updateDevice(device, { hasOpenCommand: true });
+
+    const { residentId } = session;
+    return this.log.insertCommand(device.unitId, {
+      id,
+      residentId,
+      deviceId,
+      plan,
+      status,
+      createdAt: this.clock.now(),
     });
   }
 

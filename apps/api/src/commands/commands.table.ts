@@ -15,7 +15,7 @@ export interface CommandPlan {
 export const commands = sqliteTable(
   'commands',
   {
-    sequence: integer().primaryKey({ autoIncrement: true }),
+    sequence: integer().primaryKey(),
     /** Chosen by the app, so unique only per resident. */
     id: text().notNull(),
     residentId: text()
@@ -32,7 +32,6 @@ export const commands = sqliteTable(
   (table) => [
     uniqueIndex('commands_id').on(table.residentId, table.id),
     index('commands_device').on(table.deviceId),
-    index('commands_created').on(table.createdAt),
   ],
 );
 export type CommandRow = typeof commands.$inferSelect;

@@ -4,7 +4,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { requireFound } from '../common/api-error';
 import type { Orm } from './open-database';
 
-type SequencedTable = SQLiteTable & { id: SQLiteColumn; sequence: SQLiteColumn };
+export type SequencedTable = SQLiteTable & { id: SQLiteColumn; sequence: SQLiteColumn };
 
 /**
  * Returns the rows that match `filter`, newest first, starting after the row `query.before`.

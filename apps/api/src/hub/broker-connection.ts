@@ -13,7 +13,9 @@ import { BrokerStatusChangedEvent } from './hub.events';
 import { brokerSessions } from './hub.table';
 
 const REPORT_TOPIC_FILTER = 'units/+/#';
+/** Bounds how late a command can reach the broker over a stalled link. */
 const KEEPALIVE_SECONDS = 5;
+const MAX_BATCH_SIZE = 500;
 
 type BatchHandler = (packets: IPublishPacket[]) => void;
 
@@ -26,6 +28,7 @@ export class BrokerConnection implements OnApplicationShutdown {
   connectedAt = 0;
   private readonly client: MqttClient;
   private batch: IPublishPacket[] = [];
+  private batchCommit: Promise<void> | undefined;
 
   constructor(
     config: ConfigService<AppConfig, true>,
@@ -50,12 +53,14 @@ export class BrokerConnection implements OnApplicationShutdown {
     return this.subscribedAt !== null;
   }
 
-  /** `commitBatch` must throw if the packets were not stored. */
-  openConnection(commitBatch: BatchHandler): void {
+  /** `handleBatch` runs inside a transaction. */
+  openConnection(handleBatch: BatchHandler): void {
     this.client.on('connect', () => this.subscribeToReports());
     this.client.on('close', () => this.setSubscribedAt(null));
     this.client.on('error', (error) => this.logger.warn({ reason: error.message }, 'MQTT error'));
-    this.client.on('message', (_topic, _payload, packet) => this.addToBatch(packet, commitBatch));
+    this.client.handleMessage = (packet, acknowledgePacket) => {
+      void this.receivePacket(packet, acknowledgePacket, handleBatch);
+    };
     this.client.connect();
   }
 
@@ -103,25 +108,40 @@ export class BrokerConnection implements OnApplicationShutdown {
     this.events.emitAfterCommit(new BrokerStatusChangedEvent(this.isSubscribed));
   }
 
-  private addToBatch(packet: IPublishPacket, commitBatch: BatchHandler): void {
-    this.batch.push(packet);
-    if (this.batch.length > 1) return;
+  /** mqtt.js writes the PUBACK and reads the next packet when `acknowledgePacket` is called. */
+  private async receivePacket(
+    packet: IPublishPacket,
+    acknowledgePacket: () => void,
+    handleBatch: BatchHandler,
+  ): Promise<void> {
+    // A bounded batch lets requests and sockets run between the commits of a long backlog.
+    if (this.batch.length >= MAX_BATCH_SIZE) await this.batchCommit;
+    // After a failed commit, storing this packet would put it ahead of the redelivered ones.
+    if (this.client.stream.destroyed) return;
 
-    // mqtt.js writes each PUBACK immediately. The corked stream holds them until the commit.
+    if (this.batch.length === 0) this.batchCommit = this.commitBatch(handleBatch);
+    this.batch.push(packet);
+    acknowledgePacket();
+  }
+
+  private async commitBatch(handleBatch: BatchHandler): Promise<void> {
     const { stream } = this.client;
+    const packets = this.batch;
+    // The corked stream holds every PUBACK until the commit.
     stream.cork();
-    setImmediate(() => {
-      const packets = this.batch;
+    try {
+      await this.database.scheduleTransaction(() => {
+        this.batch = [];
+        handleBatch(packets);
+      });
+      stream.uncork();
+      // A PINGRESP waits behind a backlog, and acknowledged traffic already proves the link.
+      if (packets.some(({ qos }) => qos > 0)) this.client.reschedulePing();
+    } catch (error) {
+      this.logger.error({ err: error, packetCount: packets.length }, 'Batch commit failed');
+      // This discards the acknowledgements, so the broker redelivers the packets.
+      stream.destroy();
       this.batch = [];
-      // The broker redelivers these packets, since their acknowledgements were discarded.
-      if (!this.database.isOpen) return;
-      try {
-        commitBatch(packets);
-        stream.uncork();
-      } catch (error) {
-        this.logger.error({ err: error, packetCount: packets.length }, 'Batch commit failed');
-        stream.destroy();
-      }
-    });
+    }
   }
 }

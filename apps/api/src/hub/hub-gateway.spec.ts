@@ -156,8 +156,10 @@ describe('PacketReceipts', () => {
     ['a redelivery with another id', { dup: true, messageId: 60_001 }, true],
   ])('classifies %s', async (_description, differences, expectedIsNew) => {
     const receipts = (await startOccupiedUnit()).api.app.get(PacketReceipts);
-    receipts.recordPacket(packet);
+    receipts.recordPackets([packet]);
 
-    expect(receipts.recordPacket({ ...packet, ...differences })).toBe(expectedIsNew);
+    const newPackets = receipts.recordPackets([{ ...packet, ...differences }]);
+
+    expect(newPackets.length > 0).toBe(expectedIsNew);
   });
 });

@@ -1,11 +1,10 @@
 import { Inject, Injectable, type OnApplicationBootstrap } from '@nestjs/common';
-import Sqlite from 'better-sqlite3';
 import type { IPublishPacket } from 'mqtt';
 import type { Logger } from 'pino';
 import { AppClock } from '../common/app-clock';
 import { LOGGER } from '../common/logging';
 import { RateCounter } from '../common/rate-counter';
-import { Database } from '../database/database';
+import { Database, runBatchItem } from '../database/database';
 import { BrokerConnection } from './broker-connection';
 import type { HubProtocol } from './hub.table';
 import type { EndpointAddress, HubCommand } from './hub.types';
@@ -20,11 +19,6 @@ const MAX_PAYLOAD_BYTES = 2 * 1024 * 1024;
 const MAX_LOGGED_TOPIC_LENGTH = 200;
 const MAX_LOG_LINES_PER_UNIT_PER_MINUTE = 20;
 const REPORT_TOPIC_PATTERN = /^units\/([A-Za-z0-9_-]{1,64})\/([^/]+)\/(.+)$/;
-
-/** A constraint violation is caused by one message. Any other SQLite error affects all of them. */
-function isStorageFailure(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && !error.code.startsWith('SQLITE_CONSTRAINT');
-}
 
 /** Routes reports and commands between the broker and the protocol adapters. */
 @Injectable()
@@ -51,7 +45,7 @@ export class HubGateway implements OnApplicationBootstrap {
   }
 
   onApplicationBootstrap(): void {
-    this.broker.openConnection((packets) => this.commitBatch(packets));
+    this.broker.openConnection((packets) => this.handleBatch(packets));
   }
 
   /** Publishes `command` after the current transaction commits. Delivery is not guaranteed. */
@@ -67,18 +61,13 @@ export class HubGateway implements OnApplicationBootstrap {
     this.database.runAfterCommit(() => this.broker.publishMessage(topic, message.payload));
   }
 
-  private commitBatch(packets: IPublishPacket[]): void {
-    this.database.runTransaction(() => {
-      for (const packet of packets) {
-        if (!this.receipts.recordPacket(packet)) continue;
-        try {
-          this.database.runTransaction(() => this.routePacket(packet));
-        } catch (error) {
-          if (isStorageFailure(error)) throw error;
-          this.logRejectedPacket(packet, error);
-        }
-      }
-    });
+  private handleBatch(packets: IPublishPacket[]): void {
+    for (const packet of this.receipts.recordPackets(packets)) {
+      runBatchItem(
+        () => this.routePacket(packet),
+        (error) => this.logRejectedPacket(packet, error),
+      );
+    }
   }
 
   private routePacket(packet: IPublishPacket): void {

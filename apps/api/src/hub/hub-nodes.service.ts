@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { bindColumn } from '../database/bind-column';
 import { Database } from '../database/database';
+import { RowCache } from '../database/row-cache';
 import {
   type HubNodeRow,
   type HubProtocol,
@@ -14,45 +16,45 @@ export function getEndpointAddress(node: HubNodeRow, endpoint: NodeEndpoint): En
   return { unitId: node.unitId, discoveryId: `${node.hardwareId}:${endpoint.key}` };
 }
 
-function matchNode(node: HubNodeRow): SQL | undefined {
-  return and(eq(hubNodes.unitId, node.unitId), eq(hubNodes.hardwareId, node.hardwareId));
-}
-
 /** Stores the physical devices of each hub. */
 @Injectable()
 export class HubNodesService {
   private readonly statements;
+  private readonly nodesByUnit: RowCache<HubNodeRow[]>;
 
   constructor(private readonly database: Database) {
     const { orm } = database;
     const isInUnit = eq(hubNodes.unitId, sql.placeholder('unitId'));
+    const isNode = and(isInUnit, eq(hubNodes.hardwareId, sql.placeholder('hardwareId')));
     this.statements = {
       selectByUnit: orm.select().from(hubNodes).where(isInUnit).prepare(),
-      selectByHardwareId: orm
-        .select()
-        .from(hubNodes)
-        .where(and(isInUnit, eq(hubNodes.hardwareId, sql.placeholder('hardwareId'))))
-        .prepare(),
-      selectByTopicName: orm
-        .select()
-        .from(hubNodes)
-        .where(
-          and(
-            isInUnit,
-            eq(hubNodes.topicName, sql.placeholder('topicName')),
-            eq(hubNodes.protocol, sql.placeholder('protocol')),
-          ),
-        )
+      deleteNode: orm.delete(hubNodes).where(isNode).prepare(),
+      updateNode: orm
+        .update(hubNodes)
+        .set({
+          topicName: bindColumn(hubNodes.topicName),
+          model: bindColumn(hubNodes.model),
+          isAvailable: bindColumn(hubNodes.isAvailable),
+          isUnsupportedDetector: bindColumn(hubNodes.isUnsupportedDetector),
+          endpoints: bindColumn(hubNodes.endpoints),
+          announcedOperation: bindColumn(hubNodes.announcedOperation),
+        })
+        .where(isNode)
         .prepare(),
     };
+    this.nodesByUnit = new RowCache(database, (unitId) =>
+      this.statements.selectByUnit.all({ unitId }),
+    );
   }
 
-  listNodes(unitId: string): HubNodeRow[] {
-    return this.statements.selectByUnit.all({ unitId });
+  listNodes(unitId: string): readonly HubNodeRow[] {
+    return this.nodesByUnit.getValue(unitId);
   }
 
   findNode(unitId: string, protocol: HubProtocol, topicName: string): HubNodeRow | undefined {
-    return this.statements.selectByTopicName.get({ unitId, protocol, topicName });
+    return this.listNodes(unitId).find(
+      (node) => node.topicName === topicName && node.protocol === protocol,
+    );
   }
 
   findEndpoint({
@@ -60,7 +62,7 @@ export class HubNodesService {
     discoveryId,
   }: EndpointAddress): { node: HubNodeRow; endpoint: NodeEndpoint } | undefined {
     const [hardwareId] = discoveryId.split(':');
-    const node = this.statements.selectByHardwareId.get({ unitId, hardwareId });
+    const node = this.listNodes(unitId).find((candidate) => candidate.hardwareId === hardwareId);
     const endpoint = node?.endpoints.find(
       (candidate) => getEndpointAddress(node, candidate).discoveryId === discoveryId,
     );
@@ -68,15 +70,19 @@ export class HubNodesService {
   }
 
   insertNode(node: NewHubNode): HubNodeRow {
+    this.nodesByUnit.invalidateKey(node.unitId);
     return this.database.orm.insert(hubNodes).values(node).returning().get();
   }
 
   updateNode(node: HubNodeRow, changes: Partial<HubNodeRow>): HubNodeRow {
-    this.database.orm.update(hubNodes).set(changes).where(matchNode(node)).run();
-    return { ...node, ...changes };
+    const updatedNode = { ...node, ...changes };
+    this.nodesByUnit.invalidateKey(node.unitId);
+    this.statements.updateNode.run(updatedNode);
+    return updatedNode;
   }
 
   deleteNode(node: HubNodeRow): void {
-    this.database.orm.delete(hubNodes).where(matchNode(node)).run();
+    this.nodesByUnit.invalidateKey(node.unitId);
+    this.statements.deleteNode.run(node);
   }
 }

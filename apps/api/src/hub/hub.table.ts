@@ -1,4 +1,5 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { LRUCache } from 'lru-cache';
 import type { DeviceProfile, LockOperation } from './hub.types';
 import type { PropertyBindings } from './zigbee2mqtt/property-bindings';
 
@@ -8,6 +9,18 @@ export interface NodeEndpoint {
   profile: DeviceProfile;
   bindings: PropertyBindings;
 }
+
+const endpointsByJson = new LRUCache<string, NodeEndpoint[]>({
+  max: 2000,
+  memoMethod: (json) => JSON.parse(json),
+});
+
+/** A JSON column. All nodes of one model share one parsed value, which keeps the node cache small. */
+const createEndpointsColumn = customType<{ data: NodeEndpoint[]; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (endpoints) => JSON.stringify(endpoints),
+  fromDriver: (json) => endpointsByJson.memo(json),
+});
 
 // No foreign key to units: a hub can publish its retained topics before its unit is created.
 export const hubs = sqliteTable('hubs', {
@@ -38,17 +51,14 @@ export const hubNodes = sqliteTable(
     model: text().notNull(),
     isAvailable: integer({ mode: 'boolean' }).notNull(),
     isUnsupportedDetector: integer({ mode: 'boolean' }).notNull().default(false),
-    endpoints: text({ mode: 'json' }).$type<NodeEndpoint[]>().notNull(),
+    endpoints: createEndpointsColumn().notNull(),
     /** An operation that the lock announced before its motor moved. */
     announcedOperation: text({ mode: 'json' }).$type<{
       operation: LockOperation;
       announcedAt: number;
     }>(),
   },
-  (table) => [
-    primaryKey({ columns: [table.unitId, table.hardwareId] }),
-    index('hub_nodes_topic').on(table.unitId, table.topicName),
-  ],
+  (table) => [primaryKey({ columns: [table.unitId, table.hardwareId] })],
 );
 export type HubNodeRow = typeof hubNodes.$inferSelect;
 export type NewHubNode = typeof hubNodes.$inferInsert;
@@ -68,10 +78,11 @@ export const unmatchedMessages = sqliteTable(
   (table) => [index('unmatched_messages_unit').on(table.unitId)],
 );
 
+/** One row per committed batch of MQTT packets. */
 export const packetReceipts = sqliteTable('packet_receipts', {
-  sequence: integer().primaryKey(),
-  messageId: integer().notNull(),
-  checksum: integer().notNull(),
+  /** The number of packets in this batch and all earlier ones. */
+  totalPacketCount: integer().primaryKey(),
+  fingerprints: text({ mode: 'json' }).$type<string[]>().notNull(),
 });
 
 /** One row. The client id names this database's persistent session at the broker. */

@@ -6,6 +6,7 @@ import { AppClock } from '../common/app-clock';
 import { DomainEvents } from '../common/domain-events';
 import { bindColumn } from '../database/bind-column';
 import { Database } from '../database/database';
+import { RowCache } from '../database/row-cache';
 import { BrokerConnection } from './broker-connection';
 import { HubStatusChangedEvent } from './hub.events';
 import { type HubNodeRow, type HubRow, hubs } from './hub.table';
@@ -38,6 +39,7 @@ function describeEndpoints(hub: HubRow | undefined, node: HubNodeRow): Discovere
 @Injectable()
 export class HubsService {
   private readonly statements;
+  private readonly hubsByUnit: RowCache<HubRow | undefined>;
 
   constructor(
     private readonly database: Database,
@@ -56,10 +58,11 @@ export class HubsService {
         .where(isHub)
         .prepare(),
     };
+    this.hubsByUnit = new RowCache(database, (unitId) => this.statements.selectHub.get({ unitId }));
   }
 
   findHub(unitId: string): HubRow | undefined {
-    return this.statements.selectHub.get({ unitId });
+    return this.hubsByUnit.getValue(unitId);
   }
 
   getHubStatus(unitId: string): { isOnline: boolean; lastSeenAt: number | null } {
@@ -135,6 +138,7 @@ export class HubsService {
       return { mayBeQueued: true };
     }
     if (now - (hub.lastSeenAt ?? 0) >= LAST_SEEN_RESOLUTION_MS) {
+      this.hubsByUnit.invalidateKey(unitId);
       this.statements.updateLastSeenAt.run({ unitId, lastSeenAt: now });
     }
     const reconnectedAt = Math.max(hub.connectedAt ?? 0, this.broker.connectedAt);
@@ -147,6 +151,7 @@ export class HubsService {
     const hub = { ...previous, ...changes };
     const isReachable = hub.isConnected && hub.isZigbeeOnline !== false;
     const unreachableSince = isReachable ? null : (previous.unreachableSince ?? this.clock.now());
+    this.hubsByUnit.invalidateKey(unitId);
     orm
       .update(hubs)
       .set({ ...changes, unreachableSince })

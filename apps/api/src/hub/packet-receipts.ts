@@ -1,13 +1,17 @@
 import { crc32 } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import type { IPublishPacket } from 'mqtt';
 import { Database } from '../database/database';
 import { packetReceipts } from './hub.table';
 
-// Above the broker's in-flight limit, and far below 65,535, where message ids wrap.
-const RETAINED_RECEIPT_COUNT = 10_000;
-const PRUNE_BATCH_SIZE = 1000;
+// Above the number of unacknowledged packets, and far below 65,535, where message ids wrap.
+const RETAINED_PACKET_COUNT = 10_000;
+const PRUNE_INTERVAL_PACKETS = 1000;
+
+function getFingerprint({ messageId, topic, payload }: IPublishPacket): string {
+  return `${messageId}:${crc32(payload, crc32(topic))}`;
+}
 
 /** Turns MQTT's at-least-once delivery into exactly-once storage. */
 @Injectable()
@@ -15,36 +19,44 @@ export class PacketReceipts {
   private readonly statements;
 
   constructor({ orm }: Database) {
-    const messageId = sql.placeholder('messageId');
-    const checksum = sql.placeholder('checksum');
+    const { totalPacketCount } = packetReceipts;
+    const previousTotal = sql`(select coalesce(max(${totalPacketCount}), 0) from ${packetReceipts})`;
     this.statements = {
-      insertReceipt: orm.insert(packetReceipts).values({ messageId, checksum }).prepare(),
-      selectReceipt: orm
-        .select()
-        .from(packetReceipts)
-        .where(and(eq(packetReceipts.messageId, messageId), eq(packetReceipts.checksum, checksum)))
+      selectReceipts: orm.select().from(packetReceipts).prepare(),
+      insertReceipt: orm
+        .insert(packetReceipts)
+        .values({
+          totalPacketCount: sql`${previousTotal} + ${sql.placeholder('packetCount')}`,
+          fingerprints: sql.placeholder('fingerprints'),
+        })
         .prepare(),
       deleteReceipts: orm
         .delete(packetReceipts)
-        .where(lte(packetReceipts.sequence, sql.placeholder('maxSequence')))
+        .where(lte(totalPacketCount, sql.placeholder('maxTotal')))
         .prepare(),
     };
   }
 
-  /** Returns false when `packet` is a redelivery of a packet that is already committed. */
-  recordPacket(packet: IPublishPacket): boolean {
-    if (packet.qos === 0) return true;
+  /** Returns `packets` without the redeliveries of packets that are already committed. */
+  recordPackets(packets: IPublishPacket[]): IPublishPacket[] {
+    const receipts = packets.some(({ dup }) => dup) ? this.statements.selectReceipts.all() : [];
+    const committedFingerprints = new Set(receipts.flatMap(({ fingerprints }) => fingerprints));
+    const newPackets = packets.filter(
+      (packet) => !packet.dup || !committedFingerprints.has(getFingerprint(packet)),
+    );
 
-    const receipt = {
-      messageId: packet.messageId,
-      checksum: crc32(packet.payload, crc32(packet.topic)),
-    };
-    if (packet.dup && this.statements.selectReceipt.get(receipt)) return false;
+    const fingerprints = newPackets.filter(({ qos }) => qos > 0).map(getFingerprint);
+    if (fingerprints.length > 0) this.insertReceipt(fingerprints);
+    return newPackets;
+  }
 
-    const sequence = Number(this.statements.insertReceipt.run(receipt).lastInsertRowid);
-    if (sequence % PRUNE_BATCH_SIZE === 0) {
-      this.statements.deleteReceipts.run({ maxSequence: sequence - RETAINED_RECEIPT_COUNT });
-    }
-    return true;
+  private insertReceipt(fingerprints: string[]): void {
+    const packetCount = fingerprints.length;
+    const total = Number(
+      this.statements.insertReceipt.run({ fingerprints, packetCount }).lastInsertRowid,
+    );
+    const hasPassedInterval = total % PRUNE_INTERVAL_PACKETS < packetCount;
+    if (hasPassedInterval)
+      this.statements.deleteReceipts.run({ maxTotal: total - RETAINED_PACKET_COUNT });
   }
 }

@@ -16,7 +16,7 @@ export const lockActivity = sqliteTable(
     action: text().$type<LockAction>().notNull(),
     source: text().$type<LockActivity['source']>().notNull(),
     actorName: text(),
-    commandSequence: integer(),
+    commandId: text(),
     notice: text().$type<UnlockNotice>(),
     /** Derived from a state change alone. An operation report that follows replaces the row. */
     isInferred: integer({ mode: 'boolean' }).notNull(),

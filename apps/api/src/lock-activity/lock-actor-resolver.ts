@@ -13,7 +13,7 @@ import { residents } from '../residents/residents.table';
 import { type LockActivityRow, lockActivity } from './lock-activity.table';
 
 export type Attribution = Pick<LockActivityRow, 'source'> &
-  Partial<Pick<LockActivityRow, 'actorName' | 'commandSequence' | 'notice'>>;
+  Partial<Pick<LockActivityRow, 'actorName' | 'commandId' | 'notice'>>;
 
 /** Determines who operated a lock, and whether an unlock by that actor is worth a notification. */
 @Injectable()
@@ -56,7 +56,7 @@ export class LockActorResolver {
     return {
       source: 'app',
       actorName: this.findResidentName(command.residentId),
-      commandSequence: command.sequence,
+      commandId: command.id,
     };
   }
 
@@ -73,10 +73,7 @@ export class LockActorResolver {
       .select()
       .from(lockActivity)
       .where(
-        and(
-          eq(lockActivity.deviceId, command.deviceId),
-          eq(lockActivity.commandSequence, command.sequence),
-        ),
+        and(eq(lockActivity.deviceId, command.deviceId), eq(lockActivity.commandId, command.id)),
       )
       .get();
     return hasSameDirection && mayHaveExecuted && !explainedEntry;

@@ -87,7 +87,7 @@ export class PushDispatcher implements OnModuleInit, OnApplicationShutdown {
     const recipient = this.recipients.findBySession(queue.sessionId);
     if (!recipient || delivery.expiresAt < startedAt) {
       this.logger.error({ deliveryId: delivery.sequence }, 'Push expired without being delivered');
-      this.outbox.deleteDelivery(delivery);
+      await this.outbox.deleteDelivery(delivery);
       return;
     }
 
@@ -98,7 +98,7 @@ export class PushDispatcher implements OnModuleInit, OnApplicationShutdown {
       isAlarm: delivery.isAlarm,
     });
     if (result.status === 'failed') {
-      this.outbox.scheduleRetry(delivery, startedAt + getRetryDelay(delivery));
+      await this.outbox.scheduleRetry(delivery, startedAt + getRetryDelay(delivery));
       this.logger.warn(
         { deliveryId: delivery.sequence, reason: result.reason },
         'Push attempt failed',
@@ -107,7 +107,7 @@ export class PushDispatcher implements OnModuleInit, OnApplicationShutdown {
       // This also deletes the phone's deliveries, unless it has registered a new token meanwhile.
       this.pushTokens.deleteToken(recipient.pushToken.token);
     } else {
-      this.outbox.deleteDelivery(delivery);
+      await this.outbox.deleteDelivery(delivery);
     }
   }
 }

@@ -1,3 +1,6 @@
+import http from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import type { PushChannel, PushTarget } from '@casita/contracts';
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
@@ -77,24 +80,38 @@ export class PushGatewayClient {
         ? createIosFields(message, recipient, this.config.get('IOS_BUNDLE_ID'))
         : createAndroidFields(message)),
     };
-    const bearerToken = this.config.get<string | undefined>('PUSH_GATEWAY_TOKEN');
-    const controller = new AbortController();
-    const cancelTimeout = this.clock.setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(`${this.config.get('PUSH_GATEWAY_URL')}/api/push`, {
-        method: 'POST',
-        headers: {
-          'Content-Type': 'application/json',
-          ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
-        },
-        body: JSON.stringify({ notifications: [notification] }),
-        signal: controller.signal,
-      });
-      const responseText = await response.text();
-      if (!response.ok) return { status: 'failed', reason: `HTTP status ${response.status}` };
-      return interpretResponse(gatewayResponseSchema.parse(JSON.parse(responseText)));
+      return interpretResponse(
+        gatewayResponseSchema.parse(await this.postJson({ notifications: [notification] })),
+      );
     } catch (error) {
       return { status: 'failed', reason: String(error) };
+    }
+  }
+
+  // node:http takes a fraction of the CPU time of fetch, which matters in a burst of pushes.
+  private async postJson(body: object): Promise<unknown> {
+    const url = new URL(`${this.config.get('PUSH_GATEWAY_URL')}/api/push`);
+    const bearerToken = this.config.get<string | undefined>('PUSH_GATEWAY_TOKEN');
+    const request = (url.protocol === 'https:' ? https : http).request(url, {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
+      },
+    });
+    const cancelTimeout = this.clock.setTimeout(
+      () => request.destroy(new Error(`No response within ${REQUEST_TIMEOUT_MS} ms`)),
+      REQUEST_TIMEOUT_MS,
+    );
+    try {
+      const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
+        request.on('response', resolve).on('error', reject).end(JSON.stringify(body));
+      });
+      const responseText = await text(response);
+      if (response.statusCode !== 200)
+        throw new Error(`status must be 200, received ${response.statusCode}`);
+      return JSON.parse(responseText);
     } finally {
       cancelTimeout();
     }

@@ -100,15 +100,17 @@ export class PushOutbox {
     return this.statements.selectDueDeliveries.get({ ...queue, now: this.clock.now() });
   }
 
-  deleteDelivery({ sequence }: PushDeliveryRow): void {
-    this.statements.deleteDelivery.run({ sequence });
+  async deleteDelivery({ sequence }: PushDeliveryRow): Promise<void> {
+    await this.database.scheduleTransaction(() => this.statements.deleteDelivery.run({ sequence }));
   }
 
-  scheduleRetry(delivery: PushDeliveryRow, nextAttemptAt: number): void {
-    this.database.orm
-      .update(pushDeliveries)
-      .set({ attemptCount: delivery.attemptCount + 1, nextAttemptAt })
-      .where(eq(pushDeliveries.sequence, delivery.sequence))
-      .run();
+  async scheduleRetry(delivery: PushDeliveryRow, nextAttemptAt: number): Promise<void> {
+    await this.database.scheduleTransaction(() =>
+      this.database.orm
+        .update(pushDeliveries)
+        .set({ attemptCount: delivery.attemptCount + 1, nextAttemptAt })
+        .where(eq(pushDeliveries.sequence, delivery.sequence))
+        .run(),
+    );
   }
 }

@@ -1,25 +1,23 @@
 import { SECOND_MS } from '@casita/contracts';
 import { Inject, Injectable } from '@nestjs/common';
 import { asc, eq, getTableName, gt } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Logger } from 'pino';
 import { AppClock } from '../common/app-clock';
 import { LOGGER } from '../common/logging';
 import { bindColumn } from '../database/bind-column';
-import { Database } from '../database/database';
+import { Database, runBatchItem } from '../database/database';
+import type { SequencedTable } from '../database/select-page';
 import { notificationCursors } from './notifications.table';
 
 const BATCH_SIZE = 1000;
 
-type SequencedTable = SQLiteTable & { sequence: SQLiteColumn };
-
 /**
- * Passes each committed row of a table to a handler exactly once. The cursor advances in the
- * handler's transaction, so a crash between a commit and its notification loses nothing.
+ * Passes each row of a table to a handler exactly once. The cursor advances in the handler's
+ * transaction, so a crash between a commit and its notification loses nothing.
  */
 @Injectable()
 export class TableConsumer {
-  private readonly consumers = new Map<SequencedTable, () => number>();
+  private readonly batchHandlers = new Map<SequencedTable, () => void>();
   private readonly scheduledTables = new Set<SequencedTable>();
 
   constructor(
@@ -59,32 +57,37 @@ export class TableConsumer {
       .where(isCursor)
       .prepare();
 
-    this.consumers.set(table, () => {
+    this.batchHandlers.set(table, () => {
       const rows = selectNewRows.all();
-      for (const row of rows) handleRow(row);
+      for (const row of rows) {
+        runBatchItem(
+          () => handleRow(row),
+          (error) =>
+            this.logger.error({ err: error, tableName, id: row.id }, 'Notification handler failed'),
+        );
+      }
       if (rows.length > 0) updateCursor.run({ lastSequence: rows.at(-1)?.sequence });
-      return rows.length;
+      if (rows.length === BATCH_SIZE) this.scheduleBatch(table);
     });
     this.scheduleBatch(table);
-    // Retries after a failed batch.
+    // Retries after a failed commit.
     this.clock.setInterval(() => this.scheduleBatch(table), SECOND_MS);
   }
 
-  /** Calls made in one turn of the event loop share one transaction. */
   scheduleBatch(table: SequencedTable): void {
     if (this.scheduledTables.has(table)) return;
     this.scheduledTables.add(table);
-    setImmediate(() => this.consumeBatch(table));
-  }
-
-  private consumeBatch(table: SequencedTable): void {
-    this.scheduledTables.delete(table);
-    const consumeRows = this.consumers.get(table);
-    if (!consumeRows || !this.database.isOpen) return;
-    try {
-      if (this.database.runTransaction(consumeRows) === BATCH_SIZE) this.scheduleBatch(table);
-    } catch (error) {
-      this.logger.error({ err: error, table: getTableName(table) }, 'Notification batch failed');
-    }
+    this.database
+      .scheduleTransaction(() => {
+        this.scheduledTables.delete(table);
+        this.batchHandlers.get(table)?.();
+      })
+      .catch((error: unknown) => {
+        this.scheduledTables.delete(table);
+        this.logger.error(
+          { err: error, tableName: getTableName(table) },
+          'Notification batch failed',
+        );
+      });
   }
 }

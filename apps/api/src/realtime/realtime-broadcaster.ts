@@ -19,10 +19,10 @@ import { SessionCreatedEvent, SessionEndedEvent } from '../sessions/sessions.eve
 import { TicketChangedEvent, TicketMessageAddedEvent } from '../tickets/tickets.events';
 import { UnitChangedEvent } from '../units/units.events';
 import { UnitsService } from '../units/units.service';
-import { type Subscription, Subscriptions, sendMessage } from './subscriptions';
+import { type Subscription, Subscriptions } from './subscriptions';
 
 function broadcastMessage(recipients: Subscription[], message: ServerMessage): void {
-  for (const { socket } of recipients) sendMessage(socket, message);
+  for (const { socket } of recipients) socket.sendMessage(message);
 }
 
 function broadcastInvalidation(recipients: Subscription[], resource: InvalidatedResource): void {

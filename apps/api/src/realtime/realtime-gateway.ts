@@ -11,7 +11,7 @@ import {
 import { Inject, Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import type { Logger } from 'pino';
-import { type WebSocket, WebSocketServer } from 'ws';
+import { WebSocketServer } from 'ws';
 import { ApiError } from '../common/api-error';
 import { AppClock } from '../common/app-clock';
 import { LOGGER } from '../common/logging';
@@ -21,7 +21,8 @@ import { SessionTokens } from '../sessions/session-tokens';
 import { SessionsService } from '../sessions/sessions.service';
 import { TicketsService } from '../tickets/tickets.service';
 import { type ParsedFrame, parseClientMessage } from './parse-client-message';
-import { type Subscription, Subscriptions, sendMessage } from './subscriptions';
+import { PhoneSocket } from './phone-socket';
+import { type Subscription, Subscriptions } from './subscriptions';
 
 const SUBSCRIBE_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_MESSAGES_PER_MINUTE = 600;
@@ -32,6 +33,7 @@ const CLOSE_CODE_TRY_AGAIN_LATER = 1013;
 @Injectable()
 export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
   private readonly server = new WebSocketServer({
+    WebSocket: PhoneSocket,
     noServer: true,
     path: REALTIME_PATH,
     maxPayload: MAX_JSON_BYTES,
@@ -53,7 +55,10 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
   onModuleInit(): void {
     const httpServer: Server = this.adapterHost.httpAdapter.getHttpServer();
     httpServer.on('upgrade', (request, stream, head) => {
-      this.server.handleUpgrade(request, stream, head, (socket) => this.acceptSocket(socket));
+      this.server.handleUpgrade(request, stream, head, (socket) => {
+        socket.stream = stream;
+        this.acceptSocket(socket);
+      });
     });
   }
 
@@ -66,7 +71,7 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  private acceptSocket(socket: WebSocket): void {
+  private acceptSocket(socket: PhoneSocket): void {
     // ws closes the socket itself after a protocol error or an oversized message.
     socket.on('error', (error) => this.logger.warn({ reason: error.message }, 'WebSocket error'));
     const cancelTimeout = this.clock.setTimeout(
@@ -87,7 +92,7 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
 
   /** Returns undefined when the socket is closed instead. */
   private async subscribeSocket(
-    socket: WebSocket,
+    socket: PhoneSocket,
     frame: ParsedFrame,
   ): Promise<ActiveSession | undefined> {
     try {
@@ -103,7 +108,7 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
 
       this.subscriptions.addSubscription({ socket, session });
       socket.once('close', this.startHeartbeat({ socket, session }));
-      sendMessage(socket, { type: 'subscribed' });
+      socket.sendMessage({ type: 'subscribed' });
       return session;
     } catch (error) {
       this.sendError(socket, error, frame.messageId);
@@ -115,10 +120,10 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
   private startHeartbeat({ socket, session }: Subscription): CancelTimer {
     let hasMovedIn = session.moveInAt <= this.clock.now();
     return this.clock.setInterval(() => {
-      sendMessage(socket, { type: 'heartbeat' });
+      socket.sendMessage({ type: 'heartbeat' });
       if (!hasMovedIn && session.moveInAt <= this.clock.now()) {
         hasMovedIn = true;
-        sendMessage(socket, { type: 'invalidate', resource: 'devices' });
+        socket.sendMessage({ type: 'invalidate', resource: 'devices' });
       }
     }, HEARTBEAT_INTERVAL_MS);
   }
@@ -133,7 +138,7 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
         throw new ApiError('validation_failed', 'type: the socket is already subscribed');
       }
       const { message, isRepeat } = this.tickets.sendMessage(session, frame.message);
-      if (isRepeat) sendMessage(socket, { type: 'ticket.message', message });
+      if (isRepeat) socket.sendMessage({ type: 'ticket.message', message });
     } catch (error) {
       this.sendError(socket, error, frame.messageId);
     }
@@ -148,13 +153,13 @@ export class RealtimeGateway implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  private sendError(socket: WebSocket, error: unknown, messageId: string | undefined): void {
+  private sendError(socket: PhoneSocket, error: unknown, messageId: string | undefined): void {
     if (!(error instanceof ApiError)) {
       this.logger.error({ err: error }, 'Socket message handler failed');
-      sendMessage(socket, { type: 'error', code: 'internal_error', messageId });
+      socket.sendMessage({ type: 'error', code: 'internal_error', messageId });
       return;
     }
-    sendMessage(socket, { type: 'error', code: error.code, message: error.message, messageId });
+    socket.sendMessage({ type: 'error', code: error.code, message: error.message, messageId });
     if (error.code === 'unauthorized') socket.close(CLOSE_CODE_INVALID_SESSION);
     if (error.code === 'unit_assignment_ended') socket.close(CLOSE_CODE_WRONG_UNIT);
   }

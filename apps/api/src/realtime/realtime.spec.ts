@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createTestResident, startOccupiedUnit } from '../../test/test-resident';
 import { openTestSocket } from '../../test/test-socket';
-import { Subscriptions, sendMessage } from './subscriptions';
+import { Subscriptions } from './subscriptions';
 
 describe('the realtime socket', () => {
   it('closes with 4401 when no subscribe arrives within 5 s', async () => {
@@ -87,7 +87,7 @@ describe('the realtime socket', () => {
     const [{ socket }] = subscriptions.listByUnit(unit.id);
 
     for (let index = 0; index < 400; index += 1)
-      sendMessage(socket, { type: 'error', code: 'x'.repeat(60_000) });
+      socket.sendMessage({ type: 'error', code: 'x'.repeat(60_000) });
 
     await expect.poll(() => subscriptions.listByUnit(unit.id)).toEqual([]);
   });

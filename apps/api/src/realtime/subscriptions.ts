@@ -1,19 +1,10 @@
-import type { ServerMessage } from '@casita/contracts';
 import { Injectable } from '@nestjs/common';
-import type { WebSocket } from 'ws';
 import type { ActiveSession, ResidentScope } from '../common/route-decorators';
-
-const MAX_BUFFERED_BYTES = 1024 * 1024;
+import type { PhoneSocket } from './phone-socket';
 
 export interface Subscription {
-  socket: WebSocket;
+  socket: PhoneSocket;
   session: ActiveSession;
-}
-
-export function sendMessage(socket: WebSocket, message: ServerMessage): void {
-  // A phone that stopped reading is dropped. It refetches everything when it reconnects.
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(message));
 }
 
 /** The authenticated sockets, indexed by unit. */

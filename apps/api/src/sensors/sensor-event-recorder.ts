@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { isHazardValue, MINUTE_MS, SENSOR_VALUES, type SensorValue } from '@casita/contracts';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { desc, eq, sql } from 'drizzle-orm';
+import { v7 as createTimeOrderedId } from 'uuid';
 import { DomainEvents } from '../common/domain-events';
 import { Database } from '../database/database';
 import { type AppliedReport, DeviceReports } from '../devices/device-reports';
@@ -59,7 +59,8 @@ export class SensorEventRecorder implements OnModuleInit {
     if (!this.isNewEvent(appliedReport, value)) return;
 
     const row = {
-      id: randomUUID(),
+      // A random id would dirty a different index page with every event.
+      id: createTimeOrderedId(),
       unitId: device.unitId,
       deviceId: device.id,
       deviceName: device.name,

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
+import { Database } from '../../database/database';
 import type { HubNodeRow, NodeEndpoint } from '../hub.table';
 import type { EndpointAddress, HubCommand, ReportTiming } from '../hub.types';
 import { getEndpointAddress, HubNodesService } from '../hub-nodes.service';
@@ -46,6 +47,7 @@ function hasCommandProperty(endpoint: NodeEndpoint, loggedProperty: string): boo
 @Injectable()
 export class Zigbee2MqttAdapter implements ProtocolAdapter {
   constructor(
+    private readonly database: Database,
     private readonly hubs: HubsService,
     private readonly nodes: HubNodesService,
     private readonly deviceList: DeviceListService,
@@ -62,7 +64,8 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
         this.handleBridgeInfo(message);
         break;
       case 'bridge/devices':
-        this.handleDeviceList(message);
+        // A list that fails halfway must change nothing.
+        this.database.runTransaction(() => this.handleDeviceList(message));
         break;
       case 'bridge/logging':
         this.handleLogLine(message);
@@ -168,12 +171,12 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
     }
     for (const { endpoint, reading } of validResults) {
       this.reports.emit('reading', {
-        ...getEndpointAddress(node, endpoint),
         reading,
         isReplay: message.isRetained,
         isTest: payload.test === true,
         hubTimestamp,
         mayBeQueued,
+        ...getEndpointAddress(node, endpoint),
       });
     }
   }
