@@ -77,9 +77,9 @@ export default function createConfig(): ExpoConfig {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: BRAND_COLOR,
       },
+      // WRITE_EXTERNAL_STORAGE stays, because the camera needs it on Android 9 and earlier.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },

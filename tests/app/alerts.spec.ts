@@ -51,7 +51,41 @@ describe('acceptance check 9: smoke alert', () => {
   });
 });
 
+describe('an alarm while another screen is open', () => {
+  it('is shown without a push', async () => {
+    const { phone } = await startSignedIn(['smoke']);
+    await phone.setConditions({ isPushPermitted: false });
+    await openTab('Settings');
+
+    await raiseSmokeAlarm();
+
+    expect(await screen.findByText('Smoke detected · Hallway')).toBeOnTheScreen();
+  });
+
+  it('closes an open modal when its push is tapped', async () => {
+    const { phone } = await startSignedIn(['smoke', 'nukiLock']);
+    await pressControl('Unlock: Front door');
+    await raiseSmokeAlarm();
+
+    await phone.tapNotification();
+
+    await screen.findByText(SMOKE_ADVICE);
+    expect(screen.queryByText('Yes, unlock', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
 describe('Alert detail', () => {
+  it('gives no emergency advice for an opened window that cannot be fetched', async () => {
+    const { phone } = await startSignedIn(['contact']);
+    await phone.setNetwork(false);
+    await backend.callDevice('contact', 'reportValues', { contact: false });
+
+    await phone.tapNotification();
+
+    await screen.findByText("We couldn't load this");
+    expect(screen.queryByText('Call 911')).toBeNull();
+  });
+
   it.each([
     ['Call 911', 'tel:911'],
     ['Call Alder Court', 'tel:+15035550199'],
@@ -109,6 +143,15 @@ describe('the Sensors tab', () => {
 
     expect(await screen.findByText('Offline')).toBeOnTheScreen();
     expect(screen.queryByText('Normal')).toBeNull();
+  });
+
+  it('never shows a sensor that has not reported as normal', async () => {
+    await startSignedIn();
+    await openTab('Sensors');
+
+    await backend.addSilentSmokeSensor();
+
+    expect(await screen.findByText('No report yet')).toBeOnTheScreen();
   });
 
   it('loads history 50 events at a time', async () => {

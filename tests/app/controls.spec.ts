@@ -1,4 +1,5 @@
 import { COMMAND_TIMEOUT_MS } from '@casita/contracts';
+import Slider from '@react-native-community/slider';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { backend } from './support/backend';
@@ -69,7 +70,8 @@ describe('acceptance check 5: dimmer', () => {
   async function dragSliderTo60() {
     const { phone } = await startSignedIn(['dimmer']);
     await pressControl(/Living room/);
-    const slider = await screen.findByLabelText('Living room brightness');
+    await screen.findByLabelText('Living room brightness');
+    const slider = screen.UNSAFE_getByType(Slider);
     await fireEventAsync(slider, 'slidingStart', 0);
     await fireEventAsync(slider, 'valueChange', 60);
     return { phone, slider };
@@ -82,6 +84,37 @@ describe('acceptance check 5: dimmer', () => {
 
     expect(await screen.findByText('Set')).toBeOnTheScreen();
     expect(await screen.findByText('On · 60%')).toBeOnTheScreen();
+  });
+
+  it('reverts the slider when the dimmer refuses', async () => {
+    const { slider } = await dragSliderTo60();
+    await backend.configureDevice('dimmer', { behavior: 'refuse' });
+
+    await fireEventAsync(slider, 'slidingComplete', 60);
+
+    await screen.findByText('Failed');
+    expect(slider.props.value).toBe(0);
+  });
+
+  it('reads off at 0 %', async () => {
+    const { slider } = await dragSliderTo60();
+    await fireEventAsync(slider, 'slidingComplete', 60);
+    await screen.findByText('Set');
+
+    await fireEventAsync(slider, 'slidingComplete', 0);
+
+    await waitForValue(async () => (await backend.getDeviceState('dimmer')).state, 'OFF');
+    expect(await screen.findByText('Off')).toBeOnTheScreen();
+  });
+
+  it('can be adjusted with a screen reader', async () => {
+    await dragSliderTo60();
+
+    await fireEventAsync(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    await waitForValue(backend.listSetPayloads, [{ state: 'ON', brightness: 25 }]);
   });
 
   it('sends nothing before the slider is released', async () => {
@@ -107,6 +140,16 @@ describe('the thermostat', () => {
     await pressControl('Back');
 
     await waitForValue(backend.listSetPayloads, [{ occupied_cooling_setpoint: 24.5 }]);
+  });
+
+  it('hides the modes that the device lacks', async () => {
+    await startSignedIn();
+    await backend.addThermostat(['off', 'heat']);
+
+    await pressControl(/Radiator/);
+
+    const modeOptions = await screen.findAllByRole('radio');
+    expect(modeOptions.map(({ props }) => props.accessibilityLabel)).toEqual(['Heat', 'Off']);
   });
 
   it('disables the stepper in Off', async () => {

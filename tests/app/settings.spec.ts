@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@casita/contracts';
 import { palettes } from '@casita/ui';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { backend } from './support/backend';
 import { openTab, pressControl, waitForAbsence, waitForValue } from './support/interactions';
@@ -61,6 +61,34 @@ describe('display settings', () => {
     await phone.advanceTime(MINUTE_MS);
 
     expect(await findUnitHeading()).toHaveStyle({ color: palettes.dark.text });
+  });
+
+  it.each([
+    ['Light', '2027-03-01T22:00:00-08:00', 'light'],
+    ['System', '2027-03-01T22:00:00-08:00', 'light'],
+    ['Dark', '2027-03-01T12:00:00-08:00', 'dark'],
+  ])(
+    'with the theme %s at %s on a light phone are %s',
+    async (themeName, startTime, expectedScheme) => {
+      await startSignedIn([], { startTime });
+      await openTab('Settings');
+
+      await fireEventAsync.press(
+        within(screen.getByLabelText('Theme')).getByRole('radio', { name: themeName }),
+      );
+
+      expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+        color: palettes[expectedScheme].text,
+      });
+    },
+  );
+
+  it('are followed by the app version', async () => {
+    await startSignedIn();
+
+    await openTab('Settings');
+
+    expect(screen.getByText('Casita version 1.0.0-dev')).toBeOnTheScreen();
   });
 
   async function selectSpanishOffline() {

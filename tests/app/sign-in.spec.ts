@@ -179,6 +179,31 @@ describe('ending a session', () => {
     expect(await screen.findByText('I have an invitation')).toBeOnTheScreen();
   });
 
+  it('retries the deletion of secrets that failed at sign-out', async () => {
+    const { phone } = await startSignedIn(['nukiLock']);
+    jest
+      .spyOn(phone.services.secureStorage, 'removeItem')
+      .mockRejectedValueOnce(new Error('locked'));
+    await signOut();
+
+    await phone.setAppState('active');
+
+    await waitForValue(() => phone.secureItems.size, 0);
+  });
+
+  it('can sign out when the stored secrets cannot be decrypted', async () => {
+    const { phone } = await startSignedIn(['nukiLock']);
+    jest.spyOn(phone.services.secureStorage, 'getItem').mockImplementation(async (key) => {
+      if (phone.secureItems.has(key)) throw new Error('Could not decrypt the value');
+      return null;
+    });
+    await phone.relaunchApp();
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('I have an invitation')).toBeOnTheScreen();
+  });
+
   it('keeps the session when the keychain is locked at launch', async () => {
     const { phone } = await startSignedIn();
     const getItem = jest

@@ -181,6 +181,27 @@ describe('the thread', () => {
     await waitForValue(async () => (await fetchMessages())[0].photoUrls.length, 1);
   });
 
+  it('returns a failed message to the composer with Edit', async () => {
+    const { phone } = await createTicket();
+    await phone.setNetwork(false);
+    await sendMessage('Still slow');
+
+    await pressControl('Edit');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Still slow');
+  });
+
+  it('disables Send while a photo is being converted', async () => {
+    const { phone } = await createTicket();
+    phone.services.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await enterText('Message', 'Here it is');
+    await pressControl('Attach a photo');
+
+    await pressControl('Camera');
+
+    expect(await screen.findByRole('button', { name: 'Send', disabled: true })).toBeOnTheScreen();
+  });
+
   it('opens a photo full screen', async () => {
     await createTicket([PNG_PHOTO]);
 

@@ -80,6 +80,7 @@ describe('the native configuration', () => {
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 

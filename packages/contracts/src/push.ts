@@ -16,6 +16,8 @@ export type PushChannel = 'alarms' | 'updates';
 /** The screen that a tap on a push opens. With no field set, it opens Home. */
 export const pushTargetSchema = z.object({
   eventId: idSchema.optional(),
+  /** Tells the app, before it has fetched `eventId`, that the event needs no emergency advice. */
+  isContactEvent: z.boolean().optional(),
   ticketId: idSchema.optional(),
   lockId: idSchema.optional(),
   sensorId: idSchema.optional(),

@@ -33,7 +33,7 @@ function encodeUint32(value: number): Uint8Array {
 }
 
 /** CRC-16/CCITT-FALSE: polynomial 0x1021, initial value 0xFFFF, unreflected. */
-export function computeCrc(bytes: Uint8Array): number {
+function computeCrc(bytes: Uint8Array): number {
   let crc = 0xffff;
   for (const byte of bytes) {
     crc ^= byte << 8;

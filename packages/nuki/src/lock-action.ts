@@ -26,17 +26,17 @@ export interface LockActionOptions extends Omit<ChannelOptions, 'authorization'>
   onConnected?(): void;
 }
 
-export function createDataRequest(commandId: number): Message {
+function createDataRequest(commandId: number): Message {
   return { commandId: CommandId.requestData, payload: encodeUint16(commandId) };
 }
 
 /** The payload is action(1) appId(4) flags(1) challenge(32), with appId and flags zero. */
-export function createLockActionRequest(action: LockAction, challenge: Uint8Array): Message {
+function createLockActionRequest(action: LockAction, challenge: Uint8Array): Message {
   const header = Uint8Array.of(LOCK_ACTION_CODES[action], 0, 0, 0, 0, 0);
   return { commandId: CommandId.lockAction, payload: concatBytes(header, challenge) };
 }
 
-export function parseKeyturnerStates(payload: Uint8Array): BoltState {
+function parseKeyturnerStates(payload: Uint8Array): BoltState {
   return toBoltState(payload[LOCK_STATE_OFFSET]);
 }
 

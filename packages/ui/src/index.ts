@@ -1,3 +1,4 @@
+export { useAnnouncement } from './accessibility';
 export * from './components/action-sheet';
 export * from './components/badge';
 export * from './components/banner';

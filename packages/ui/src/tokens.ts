@@ -10,7 +10,7 @@ export const spacing = {
 } as const;
 export type Spacing = keyof typeof spacing;
 
-export const radius = { xs: 8, sm: 12, md: 16, lg: 20, card: 24, full: 999 } as const;
+export const radius = { sm: 12, md: 16, lg: 20, card: 24, full: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 

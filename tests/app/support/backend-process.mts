@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { startDevBackend } from '@casita/dev-server';
 import {
+  createSensorDefinition,
+  createThermostatDefinition,
   findFreePort,
   LOOPBACK_HOST,
   ManualClock,
@@ -87,6 +89,16 @@ const commands = {
         getUnit().hub.addZigbeeDevice(`Switch ${index}`, SWITCH_DEFINITION, { state: 'OFF' }),
       );
     }
+  },
+  async addSilentSmokeSensor() {
+    await getUnit().assignDevice(
+      getUnit().hub.addZigbeeDevice('Attic', createSensorDefinition('smoke')),
+    );
+  },
+  async addThermostat(modes: string[]) {
+    await getUnit().assignDevice(
+      getUnit().hub.addZigbeeDevice('Radiator', createThermostatDefinition({ modes })),
+    );
   },
   getDeviceState: (deviceKey: string) => getDevice(deviceKey).state,
   listKeypadPins: () => [...getDevice('zigbeeLock').pinsBySlot.values()],

@@ -7,7 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import * as ExpoLinking from 'expo-linking';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { AppState, type AppStateStatus, Linking } from 'react-native';
+import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
 import { backend } from './backend';
 import { enterText, pressControl } from './interactions';
 
@@ -23,7 +23,7 @@ export class TestPhone {
   readonly secureItems = new Map<string, string>();
   readonly services: FakeServices;
   private readonly fetchSpy = jest.spyOn(globalThis, 'fetch').mockClear();
-  private readonly appStateListeners = new Set<(status: AppStateStatus) => void>();
+  private readonly appStateListeners = new Map<(status: AppStateStatus) => void, string>();
 
   constructor(
     readonly clock: ManualClock,
@@ -41,8 +41,8 @@ export class TestPhone {
         removeItem: async (key) => void this.secureItems.delete(key),
       },
     });
-    jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-      this.appStateListeners.add(listener);
+    jest.spyOn(AppState, 'addEventListener').mockImplementation((eventType, listener) => {
+      this.appStateListeners.set(listener, eventType);
       return { remove: () => this.appStateListeners.delete(listener) };
     });
   }
@@ -67,8 +67,12 @@ export class TestPhone {
   }
 
   async setAppState(status: AppStateStatus) {
+    // Android has no inactive state and emits blur instead.
+    const emittedType = status === 'inactive' && Platform.OS === 'android' ? 'blur' : 'change';
     await act(async () => {
-      for (const listener of this.appStateListeners) listener(status);
+      for (const [listener, eventType] of this.appStateListeners) {
+        if (eventType === emittedType) listener(status);
+      }
     });
   }
 

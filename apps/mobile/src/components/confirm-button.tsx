@@ -1,11 +1,13 @@
 import { ActionSheet, Button, type ButtonProps } from '@casita/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useLocale } from '../i18n/locale-context';
+import { useModalState } from './use-modal-state';
 
 interface ConfirmButtonProps extends ButtonProps {
   confirmTitle: string;
   confirmMessage: string;
   confirmLabel: string;
+  confirmVariant?: ButtonProps['variant'];
 }
 
 /** A button that calls `onPress` only after the resident confirms. */
@@ -13,11 +15,12 @@ export function ConfirmButton({
   confirmTitle,
   confirmMessage,
   confirmLabel,
+  confirmVariant = 'destructive',
   onPress,
   ...buttonProps
 }: ConfirmButtonProps): ReactNode {
   const { getText } = useLocale();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useModalState(false);
 
   function confirmAction(): void {
     setIsConfirming(false);
@@ -35,6 +38,7 @@ export function ConfirmButton({
         >
           <Button
             label={confirmLabel}
+            variant={confirmVariant}
             isDisabled={buttonProps.isDisabled}
             onPress={confirmAction}
           />

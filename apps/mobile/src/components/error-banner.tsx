@@ -1,7 +1,6 @@
 import { getErrorCode } from '@casita/client';
-import { Banner } from '@casita/ui';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { Banner, useAnnouncement } from '@casita/ui';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocale } from '../i18n/locale-context';
 
 /** Renders nothing while `error` is null. */
@@ -11,10 +10,7 @@ export function ErrorBanner({
 }: PropsWithChildren<{ error: Error | null }>): ReactNode {
   const { getErrorText } = useLocale();
   const message = error && getErrorText(getErrorCode(error));
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

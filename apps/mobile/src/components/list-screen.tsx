@@ -6,6 +6,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { ResourcePlaceholder } from './resource-placeholder';
 import { getContentPadding, ScreenFrame } from './screen';
 
+import { useRefreshControl } from './use-refresh-control';
+
 interface ListScreenProps<Item> {
   kind: 'tab' | 'detail';
   list: Resource<Item[]> & Partial<PagedList<Item>>;
@@ -22,6 +24,7 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
 }: ListScreenProps<Item>): ReactNode {
   const { brand } = usePalette();
+  const refreshControl = useRefreshControl(list.refetch);
   return (
     <ScreenFrame kind={kind}>
       <FlashList
@@ -33,6 +36,7 @@ export function ListScreen<Item extends { id: string }>({
         contentContainerStyle={getContentPadding(kind)}
         // Otherwise a new first item would scroll the header out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
         onEndReached={list.loadMore}
         ListHeaderComponent={
           <Column gap="lg" style={{ paddingBottom: spacing.md }}>

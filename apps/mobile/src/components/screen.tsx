@@ -1,9 +1,10 @@
 import { FadeIn, Icon, spacing, Touchable, usePalette } from '@casita/ui';
 import { router } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n/locale-context';
+import { useRefreshControl } from './use-refresh-control';
 
 interface ScreenFrameProps extends PropsWithChildren {
   /** A `tab` ends at the tab bar. A `detail` has a back button. A `standalone` has neither. */
@@ -58,30 +59,14 @@ export function Screen({
   kind,
   onRefresh,
   children,
-}: ScreenFrameProps & { onRefresh?(): Promise<void> }): ReactNode {
-  const { brand } = usePalette();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function startRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh?.();
-    setIsRefreshing(false);
-  }
+}: ScreenFrameProps & { onRefresh?(): unknown }): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScreenFrame kind={kind}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, getContentPadding(kind)]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={startRefresh}
-              tintColor={brand}
-              colors={[brand]}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         {children}
       </ScrollView>

@@ -1,11 +1,12 @@
 import { useDevices } from '@casita/client';
 import type { Device, PowerDevice } from '@casita/contracts';
 import { ActionSheet, Button, Column, EmptyState } from '@casita/ui';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ConnectionBanner } from '../components/connection-status';
 import { ResourcePlaceholder } from '../components/resource-placeholder';
 import { Screen } from '../components/screen';
 import { UnitHeader } from '../components/unit-header';
+import { useModalState } from '../components/use-modal-state';
 import { openProblemReport, ReportProblemLink } from '../devices/report-problem-link';
 import { useLocale } from '../i18n/locale-context';
 import { PowerCard } from './power-card';
@@ -16,7 +17,7 @@ function isPowerDevice(device: Device): device is PowerDevice {
 
 function ProblemDevicePicker({ devices }: { devices: PowerDevice[] }): ReactNode {
   const { getText } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useModalState(false);
 
   function selectDevice(deviceId: string): void {
     setIsOpen(false);

@@ -5,7 +5,7 @@ describe('getGuestWindow', () => {
     const now = Date.parse('2027-03-13T23:30:00-08:00');
 
     const window = getGuestWindow(
-      { start: 'tomorrow', length: 'fourHours' },
+      { start: 'tomorrow', duration: 'fourHours' },
       now,
       'America/Los_Angeles',
     );

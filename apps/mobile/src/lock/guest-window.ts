@@ -6,10 +6,10 @@ const TOMORROW_START_HOUR = 8;
 export const GUEST_STARTS = ['now', 'tomorrow'] as const;
 export type GuestStart = (typeof GUEST_STARTS)[number];
 
-export const GUEST_LENGTHS = ['fourHours', 'oneDay', 'threeDays', 'sevenDays'] as const;
-export type GuestLength = (typeof GUEST_LENGTHS)[number];
+export const GUEST_DURATIONS = ['fourHours', 'oneDay', 'threeDays', 'sevenDays'] as const;
+export type GuestDuration = (typeof GUEST_DURATIONS)[number];
 
-const DURATIONS_MS: Record<GuestLength, number> = {
+const DURATIONS_MS: Record<GuestDuration, number> = {
   fourHours: 4 * HOUR_MS,
   oneDay: DAY_MS,
   threeDays: 3 * DAY_MS,
@@ -18,7 +18,7 @@ const DURATIONS_MS: Record<GuestLength, number> = {
 
 /** "Tomorrow" starts at 08:00 in `timezone`, so that a 4-hour PIN is not spent during the night. */
 export function getGuestWindow(
-  { start, length }: { start: GuestStart; length: GuestLength },
+  { start, duration }: { start: GuestStart; duration: GuestDuration },
   nowMs: number,
   timezone: string | undefined,
 ): { startMs: number; endMs: number } {
@@ -27,5 +27,5 @@ export function getGuestWindow(
     .startOf('day')
     .hour(TOMORROW_START_HOUR);
   const startMs = start === 'now' ? nowMs : tomorrow.valueOf();
-  return { startMs, endMs: startMs + DURATIONS_MS[length] };
+  return { startMs, endMs: startMs + DURATIONS_MS[duration] };
 }

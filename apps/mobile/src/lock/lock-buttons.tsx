@@ -30,6 +30,7 @@ export function RemoteButton({ control, action, ...appearance }: LockButtonProps
       {...buttonProps}
       confirmTitle={getText('lock.confirmTitle', { name: control.lockName })}
       confirmMessage={getText('lock.confirmMessage')}
+      confirmVariant="filled"
       confirmLabel={getText('lock.confirmAction')}
     />
   );

@@ -12,7 +12,7 @@ import type { SecureStorage, Services } from '../services/services';
 import { SerialQueue } from '../session/serial-queue';
 
 // Secure storage cannot list its keys, so this entry lists the locks that may have one.
-const INDEX_KEY = 'lock-ids';
+export const LOCK_INDEX_KEY = 'lock-ids';
 const RETRY_DELAY_MS = 15 * SECOND_MS;
 
 export type AccessSummary = Omit<LockAccess, 'pin' | 'bleCredential'>;
@@ -22,7 +22,7 @@ function getAccessKey(lockId: string): string {
 }
 
 async function readLockIds(storage: SecureStorage): Promise<string[]> {
-  return parseJson(z.string().array(), await storage.getItem(INDEX_KEY)) ?? [];
+  return parseJson(z.string().array(), await storage.getItem(LOCK_INDEX_KEY)) ?? [];
 }
 
 async function readAccess(storage: SecureStorage, lockId: string): Promise<LockAccess | null> {
@@ -31,7 +31,7 @@ async function readAccess(storage: SecureStorage, lockId: string): Promise<LockA
 
 export async function deleteLockSecrets(storage: SecureStorage): Promise<void> {
   for (const lockId of await readLockIds(storage)) await storage.removeItem(getAccessKey(lockId));
-  await storage.removeItem(INDEX_KEY);
+  await storage.removeItem(LOCK_INDEX_KEY);
 }
 
 /** Keeps each lock's PIN, window and Bluetooth key in secure storage, for use without a network. */
@@ -102,7 +102,7 @@ export class LockVault {
   ): Promise<void> {
     const { secureStorage } = this.services;
     const writeIndex = (indexed: typeof entries): Promise<void> =>
-      secureStorage.setItem(INDEX_KEY, JSON.stringify(indexed.map(({ lockId }) => lockId)));
+      secureStorage.setItem(LOCK_INDEX_KEY, JSON.stringify(indexed.map(({ lockId }) => lockId)));
 
     // Updated first, so that a revocation takes effect even when secure storage rejects.
     for (const { lockId, access } of entries) this.setSummary(lockId, access);

@@ -12,18 +12,22 @@ import type { Services } from '../services/services';
 import type { SessionStorage } from '../session/session-storage';
 import type { LockVault } from './lock-vault';
 
-const MAX_REMEMBERED_NONCES = 2000;
+const MAX_STORED_NONCES = 2000;
+/** Failures in which the lock answered that it did not start its motor. */
+const REFUSALS: NearbyFailure[] = ['access_refused', 'busy'];
+
+const nearbyReportSchema = z.object({
+  lockState: lockStateSchema,
+  jammed: z.boolean(),
+  receivedAt: z.number(),
+  /** The `reportedAt` of the cached server state that this report replaced. */
+  serverReportedAt: z.string().nullable(),
+});
+export type NearbyReport = z.infer<typeof nearbyReportSchema>;
 
 const historySchema = z.object({
-  /** What each lock last reported over Bluetooth. It holds until the server has a newer report. */
-  reports: z.record(
-    z.string(),
-    z.object({
-      lockState: lockStateSchema,
-      jammed: z.boolean(),
-      serverReportedAt: z.string().nullable(),
-    }),
-  ),
+  /** What each lock last reported over Bluetooth. */
+  reports: z.record(z.string(), nearbyReportSchema),
   seenNonces: z.array(z.string()),
 });
 type NearbyHistory = z.infer<typeof historySchema>;
@@ -70,10 +74,12 @@ export class NearbyLocks {
       return 'success';
     } catch (error) {
       const failure = error instanceof NearbyLockError ? error.failure : 'lock_error';
-      if (failure === 'jammed') this.recordReport(lockId, { lockState: 'unknown', jammed: true });
+      const mayHaveMoved = this.attemptStore.getState()?.isConnected && !REFUSALS.includes(failure);
+      if (mayHaveMoved)
+        this.recordReport(lockId, { lockState: 'unknown', jammed: failure === 'jammed' });
       return failure;
     } finally {
-      this.historyStore.setState({ seenNonces: [...seenNonces].slice(-MAX_REMEMBERED_NONCES) });
+      this.historyStore.setState({ seenNonces: [...seenNonces].slice(-MAX_STORED_NONCES) });
       this.attemptStore.setState(null);
     }
   }
@@ -82,7 +88,10 @@ export class NearbyLocks {
     const lock = this.client.listCachedDevices().find(({ id }) => id === lockId);
     const serverReportedAt = lock?.type === 'lock' ? lock.state.reportedAt : null;
     this.historyStore.setState(({ reports }) => ({
-      reports: { ...reports, [lockId]: { ...boltState, serverReportedAt } },
+      reports: {
+        ...reports,
+        [lockId]: { ...boltState, serverReportedAt, receivedAt: this.services.clock.now() },
+      },
     }));
   }
 }

@@ -19,9 +19,9 @@ import { useRouteDevice } from '../devices/use-route-device';
 import { useLocale } from '../i18n/locale-context';
 import { useNow } from '../services/use-now';
 import {
-  GUEST_LENGTHS,
+  GUEST_DURATIONS,
   GUEST_STARTS,
-  type GuestLength,
+  type GuestDuration,
   type GuestStart,
   getGuestWindow,
 } from './guest-window';
@@ -34,13 +34,17 @@ function GuestPinForm({ lock }: { lock: LockDevice }): ReactNode {
   const access = useLockAccess(lock.id);
   const creation = useCreateGuestPin(lock.id);
   const [start, setStart] = useState<GuestStart>('now');
-  const [length, setLength] = useState<GuestLength>('fourHours');
+  const [duration, setDuration] = useState<GuestDuration>('fourHours');
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { guestName: '' },
   });
 
-  const { startMs, endMs: requestedEndMs } = getGuestWindow({ start, length }, useNow(), timezone);
+  const { startMs, endMs: requestedEndMs } = getGuestWindow(
+    { start, duration },
+    useNow(),
+    timezone,
+  );
   const endMs = Math.min(requestedEndMs, access ? Date.parse(access.validTo) : requestedEndMs);
   const startsInTime = startMs < endMs;
   const submitForm = handleSubmit(({ guestName }) =>
@@ -76,12 +80,12 @@ function GuestPinForm({ lock }: { lock: LockDevice }): ReactNode {
       />
       <ChipGroup
         label={getText('guestPins.duration')}
-        options={GUEST_LENGTHS.map((value) => ({
+        options={GUEST_DURATIONS.map((value) => ({
           value,
           label: getText(`guestPins.durations.${value}`),
         }))}
-        selectedValue={length}
-        onSelect={setLength}
+        selectedValue={duration}
+        onSelect={setDuration}
       />
       <Banner
         tone={startsInTime ? 'info' : 'warning'}

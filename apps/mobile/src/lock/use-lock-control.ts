@@ -18,6 +18,13 @@ import { useSession } from '../session/session-context';
 import type { AccessSummary } from './lock-vault';
 import type { NearbyOutcome } from './nearby-locks';
 
+import { selectBoltState } from './select-bolt-state';
+
+const SUCCESS_TEXT_KEYS: Record<LockAction, TextKey> = {
+  lock: 'lock.states.locked',
+  unlock: 'lock.states.unlocked',
+};
+
 const APPEARANCE: Record<LockState | 'jammed', { icon: IconName; tone: Tone }> = {
   locked: { icon: 'lock-closed', tone: 'success' },
   unlocked: { icon: 'lock-open', tone: 'warning' },
@@ -72,8 +79,7 @@ export function useLockControl(lock: LockDevice): LockControl {
   const [nearbyFailure, setNearbyFailure] = useState<LockControl['nearbyFailure']>();
   useFocusEffect(useCallback(() => setNearbyFailure(undefined), []));
 
-  const { lockState, jammed } =
-    nearbyReport?.serverReportedAt === lock.state.reportedAt ? nearbyReport : lock.state;
+  const { lockState, jammed } = selectBoltState(lock, nearbyReport, canControl);
   const boltStatus = jammed ? 'jammed' : lockState;
   let remoteAction: LockAction | undefined;
   if (pendingChange?.action === 'set_lock')
@@ -110,7 +116,7 @@ export function useLockControl(lock: LockDevice): LockControl {
       if (!isSuccess) setNearbyFailure(outcome);
       playHaptic(isSuccess ? 'success' : 'error');
       AccessibilityInfo.announceForAccessibility(
-        getText(isSuccess ? `lock.states.${action}ed` : `nearby.${outcome}.title`),
+        getText(isSuccess ? SUCCESS_TEXT_KEYS[action] : `nearby.${outcome}.title`),
       );
     },
   };

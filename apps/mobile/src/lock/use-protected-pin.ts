@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { showToast, useErrorToast } from '../components/toast';
 import { useLocale } from '../i18n/locale-context';
-import { subscribeToAppState } from '../services/app-lifecycle';
+import { subscribeToAppBlur, subscribeToAppState } from '../services/app-lifecycle';
 import { useServices } from '../services/services-context';
 
 const REVEAL_DURATION_MS = 30 * SECOND_MS;
@@ -39,7 +39,7 @@ export function useProtectedPin(readPin: () => Promise<string | null | undefined
       };
     }, [hidePin]),
   );
-  useEffect(() => subscribeToAppState('inactive', hidePin), [hidePin]);
+  useEffect(() => subscribeToAppBlur(hidePin), [hidePin]);
   useEffect(() => subscribeToAppState('background', hidePin), [hidePin]);
   useEffect(
     () => (revealedPin === null ? undefined : clock.setTimeout(hidePin, REVEAL_DURATION_MS)),
@@ -52,7 +52,7 @@ export function useProtectedPin(readPin: () => Promise<string | null | undefined
       if (result === 'cancelled') return;
       if (result !== 'success') return showToast('error', getText(`pin.${result}`));
 
-      // The prompt itself deactivates the app, so only a departure after it discards the PIN.
+      // The prompt itself blurs the app, so only a later blur or background event discards the PIN.
       const hideCountAfterPrompt = hideCount.current;
       const pin = await readPin();
       if (!pin) return showToast('error', getText('pin.unavailable'));

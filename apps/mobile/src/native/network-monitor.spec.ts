@@ -13,6 +13,16 @@ describe('createNetworkMonitor', () => {
     expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
 
+  it('reports a move from Wi-Fi to cellular as a disconnection', () => {
+    const callback = jest.fn();
+    createNetworkMonitor().onChange(callback);
+
+    for (const type of ['wifi', 'cellular'])
+      NetInfo.addEventListener.mock.lastCall[0]({ type, isConnected: true });
+
+    expect(callback.mock.calls.flat()).toEqual([true, false, true]);
+  });
+
   it.each([
     [{ isConnected: true, isInternetReachable: false }, true],
     [{ isConnected: null }, true],

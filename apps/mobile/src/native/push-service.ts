@@ -94,6 +94,9 @@ export class NativePushService implements PushService {
   private async promptForPermission(): Promise<void> {
     // Android shows its prompt only after a channel exists.
     if (Platform.OS === 'android') await createAndroidChannels(this.phone.getLanguageTag());
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // iOS prompts only for options that it has not asked about, such as newly entitled critical alerts.
+    if (Platform.OS === 'android' && (granted || !canAskAgain)) return;
     await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: true },
     });

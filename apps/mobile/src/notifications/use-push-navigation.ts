@@ -5,12 +5,13 @@ import { useServices } from '../services/services-context';
 
 function getTargetPath({
   eventId,
+  isContactEvent,
   ticketId,
   lockId,
   sensorId,
   thermostatId,
 }: PushTarget): string | null {
-  if (eventId) return `/alert/${eventId}`;
+  if (eventId) return isContactEvent ? `/alert/${eventId}?kind=contact` : `/alert/${eventId}`;
   if (ticketId) return `/ticket/${ticketId}`;
   if (lockId) return `/lock/${lockId}`;
   if (sensorId) return `/sensor/${sensorId}`;
@@ -20,7 +21,8 @@ function getTargetPath({
 
 function openTarget(target: PushTarget): void {
   const path = getTargetPath(target);
-  if (path) router.push(path);
+  if (path) router.navigate(path);
+  else if (router.canDismiss()) router.dismissTo('/');
   else router.navigate('/');
 }
 

@@ -97,9 +97,11 @@ function AlertDetails({ event }: { event: SensorEvent }): ReactNode {
 
 export function AlertScreen(): ReactNode {
   const { getText } = useLocale();
-  const resource = useSensorEvent(useLocalSearchParams<{ id: string }>().id);
+  const { id, kind } = useLocalSearchParams<{ id: string; kind?: 'contact' }>();
+  const resource = useSensorEvent(id);
   // The call buttons must not wait for a slow or missing network.
-  const needsGeneralAdvice = !resource.data && getErrorCode(resource.error) !== 'not_found';
+  const needsGeneralAdvice =
+    !resource.data && kind !== 'contact' && getErrorCode(resource.error) !== 'not_found';
   return (
     <Screen kind="detail">
       {needsGeneralAdvice && (

@@ -12,6 +12,9 @@ import { loadMessageOutbox, type MessageOutbox } from '../tickets/message-outbox
 import { loadTicketDrafts, type TicketDrafts } from '../tickets/ticket-drafts';
 import { SessionStorage } from './session-storage';
 
+/** Increment when the shape of a persisted query changes. The older cache is then refetched. */
+const QUERY_CACHE_VERSION = '1';
+
 export interface SessionCredentials {
   token: string;
   unitId: string;
@@ -30,7 +33,7 @@ export interface ResidentSession {
   closeSession(): Promise<void>;
 }
 
-function followPhoneEvents(
+function subscribeToPhoneEvents(
   services: Services,
   client: ResidentClient,
   pushRegistration: PushRegistration,
@@ -81,12 +84,16 @@ export async function openResidentSession(
     queryClient: client.queryClient,
     persister: createAsyncStoragePersister({ storage, key: 'query-cache' }),
     maxAge: Infinity,
+    buster: QUERY_CACHE_VERSION,
     dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery },
   });
   // The persister deletes a cache that it cannot read, and the next refetch replaces it.
   await cacheRestored.catch(() => {});
 
-  const subscriptions = [stopPersisting, ...followPhoneEvents(services, client, pushRegistration)];
+  const subscriptions = [
+    stopPersisting,
+    ...subscribeToPhoneEvents(services, client, pushRegistration),
+  ];
   client.connection.openConnection();
   void pushRegistration.checkPermission();
 

@@ -2,7 +2,7 @@ import { HttpClient, requestSignIn, type SessionEndReason } from '@casita/client
 import { MINUTE_MS, type SignInRequest } from '@casita/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
-import { deleteLockSecrets } from '../lock/lock-vault';
+import { deleteLockSecrets, LOCK_INDEX_KEY } from '../lock/lock-vault';
 import { subscribeToAppState } from '../services/app-lifecycle';
 import type { Services, Unsubscribe } from '../services/services';
 import { PendingSignOuts } from './pending-sign-outs';
@@ -54,7 +54,8 @@ export class SessionManager {
   restoreSession(): Promise<void> {
     return this.transitions.runTask(async () => {
       const { status } = this.stateStore.getState();
-      if (status === 'signed_in' || status === 'signed_out') return;
+      if (status === 'signed_in') return;
+      if (status === 'signed_out') return this.completeSignOut();
       try {
         const token = await this.services.secureStorage.getItem(TOKEN_KEY);
         const unitId = await AsyncStorage.getItem(UNIT_ID_KEY);
@@ -89,9 +90,25 @@ export class SessionManager {
       // Removed first: if a later step is interrupted, the next launch completes the sign-out.
       await AsyncStorage.removeItem(UNIT_ID_KEY);
       await this.replaceState({ status: 'signed_out', reason });
-      await this.deleteSessionData();
-      void this.pendingSignOuts.sendSignOuts();
+      await this.completeSignOut();
     });
+  }
+
+  /** For secure storage that stays unreadable: deletes its entries without reading them. */
+  async discardSession(): Promise<void> {
+    const { secureStorage } = this.services;
+    await AsyncStorage.removeItem(UNIT_ID_KEY);
+    await this.completeSignOut();
+    await Promise.allSettled(
+      [TOKEN_KEY, LOCK_INDEX_KEY].map((key) => secureStorage.removeItem(key)),
+    );
+    await this.restoreSession();
+  }
+
+  /** Never rejects. It runs again at each return to the foreground, which retries a failed step. */
+  private async completeSignOut(): Promise<void> {
+    await this.deleteSessionData().catch(() => {});
+    void this.pendingSignOuts.sendSignOuts();
   }
 
   private async openSession(credentials: SessionCredentials): Promise<void> {
@@ -110,10 +127,10 @@ export class SessionManager {
   private async deleteSessionData(): Promise<void> {
     const { secureStorage, imagePicker } = this.services;
     await clearSessionStorage();
-    imagePicker.deleteAllPhotos();
     await deleteLockSecrets(secureStorage);
     const token = await secureStorage.getItem(TOKEN_KEY);
     if (token) await this.pendingSignOuts.addToken(token);
     await secureStorage.removeItem(TOKEN_KEY);
+    imagePicker.deleteAllPhotos();
   }
 }

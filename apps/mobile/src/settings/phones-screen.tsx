@@ -45,7 +45,7 @@ export function PhonesScreen(): ReactNode {
   const { getText } = useLocale();
   const sessions = useSessions();
   return (
-    <Screen kind="detail">
+    <Screen kind="detail" onRefresh={sessions.refetch}>
       <ScreenHeader
         overline={getText('settings.account')}
         title={getText('phones.title')}

@@ -13,9 +13,10 @@ const ICONS = {
 interface NoticeProps {
   notice: keyof typeof ICONS;
   onAction(): void;
+  onSignOut?(): void;
 }
 
-function NoticeContent({ notice, onAction }: NoticeProps): ReactNode {
+function NoticeContent({ notice, onAction, onSignOut }: NoticeProps): ReactNode {
   const { getText } = useLocale();
   return (
     <Screen kind="standalone">
@@ -26,6 +27,14 @@ function NoticeContent({ notice, onAction }: NoticeProps): ReactNode {
           message={getText(`notices.${notice}.message`)}
         >
           <Button label={getText(`notices.${notice}.action`)} onPress={onAction} />
+          {onSignOut && (
+            <Button
+              label={getText('settings.signOut')}
+              variant="plain"
+              isCompact
+              onPress={onSignOut}
+            />
+          )}
         </EmptyState>
       </Column>
     </Screen>

@@ -6,5 +6,11 @@ import { NoticeScreen } from './notice-screen';
 export function RootLayout(): ReactNode {
   const manager = useSessionManager();
   if (useSessionState().status !== 'storage_unavailable') return <Slot />;
-  return <NoticeScreen notice="storageUnavailable" onAction={() => manager.restoreSession()} />;
+  return (
+    <NoticeScreen
+      notice="storageUnavailable"
+      onAction={() => manager.restoreSession()}
+      onSignOut={() => manager.discardSession()}
+    />
+  );
 }

@@ -10,6 +10,7 @@ import {
 } from '@casita/contracts';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useLocale } from '../i18n/locale-context';
 import { useDisplayPreferences } from '../settings/use-display-preferences';
 
@@ -73,14 +74,14 @@ export function useThermostatControl(thermostat: ThermostatDevice): ThermostatCo
     canStep: (direction) => canControl && findNextTarget(direction) !== null,
     requestStep(direction) {
       const nextTargetC = findNextTarget(direction);
-      if (nextTargetC !== null) requestPayload({ targetC: nextTargetC });
+      if (nextTargetC === null) return;
+      requestPayload({ targetC: nextTargetC });
+      AccessibilityInfo.announceForAccessibility(formatTemperature(nextTargetC));
     },
     requestMode(nextMode) {
       const nextRange = getTargetRange(thermostat.state, nextMode);
-      requestPayload({
-        mode: nextMode,
-        targetC: pending.targetC && clampTarget(pending.targetC, nextRange),
-      });
+      if (pending.targetC === undefined) requestPayload({ mode: nextMode });
+      else requestPayload({ mode: nextMode, targetC: clampTarget(pending.targetC, nextRange) });
     },
   };
 }

@@ -1,8 +1,17 @@
-import { Button, Column, Row, radius, spacing, Text, Touchable, usePalette } from '@casita/ui';
+import {
+  Button,
+  Column,
+  Row,
+  radius,
+  spacing,
+  Text,
+  Touchable,
+  useAnnouncement,
+  usePalette,
+} from '@casita/ui';
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConfirmButton } from '../components/confirm-button';
 import { joinDetails } from '../i18n/locale';
 import { useLocale } from '../i18n/locale-context';
 import { useSession } from '../session/session-context';
@@ -10,10 +19,26 @@ import type { ThreadMessage } from './use-thread';
 
 function FailureActions({ message }: { message: ThreadMessage }): ReactNode {
   const { getText, getErrorText } = useLocale();
-  const { outbox } = useSession();
+  const { outbox, drafts } = useSession();
+  useAnnouncement(getText('thread.deliveryStates.failed'));
+
+  function moveToComposer(): void {
+    const currentDraft = drafts.replyStore.getState()[message.ticketId];
+    const parts = [outbox.withdrawMessage(message.id), currentDraft].filter(
+      (part) => part !== undefined,
+    );
+    const body = parts
+      .map((part) => part.body)
+      .join('\n')
+      .trim();
+    drafts.replyStore.setState({
+      [message.ticketId]: { body, photoKeys: parts.flatMap(({ photoKeys }) => photoKeys) },
+    });
+  }
+
   return (
     <Column gap="xs">
-      <Text variant="badge" tone="danger" role="alert" aria-live="polite">
+      <Text variant="badge" tone="danger" role="alert">
         {getText('thread.deliveryStates.failed')}
       </Text>
       {message.errorCode !== undefined && (
@@ -29,15 +54,7 @@ function FailureActions({ message }: { message: ThreadMessage }): ReactNode {
           isCompact
           onPress={() => outbox.retryMessage(message.id)}
         />
-        <ConfirmButton
-          label={getText('thread.discard')}
-          variant="plain"
-          isCompact
-          confirmTitle={getText('thread.discardTitle')}
-          confirmMessage={getText('thread.discardMessage')}
-          confirmLabel={getText('thread.discardAction')}
-          onPress={() => outbox.removeMessage(message.id)}
-        />
+        <Button label={getText('thread.edit')} variant="plain" isCompact onPress={moveToComposer} />
       </Row>
     </Column>
   );

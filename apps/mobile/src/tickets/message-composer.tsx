@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useLocale } from '../i18n/locale-context';
 import { useSession } from '../session/session-context';
-import { PhotoAttachments } from './photo-attachments';
+import { PhotoAttachments, useIsPickingPhotos } from './photo-attachments';
 import type { ReplyDraft } from './ticket-drafts';
 
 const EMPTY_DRAFT: ReplyDraft = { body: '', photoKeys: [] };
@@ -15,6 +15,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactNode {
   const { drafts, outbox } = useSession();
   const draft = useStore(drafts.replyStore, (replies) => replies[ticketId] ?? EMPTY_DRAFT);
   const [isAttaching, setIsAttaching] = useState(false);
+  const isPickingPhotos = useIsPickingPhotos();
   const validBody = messageBodySchema.safeParse(draft.body).data;
   const isTooLong = !validBody && draft.body.trim() !== '';
   const hasPhotos = draft.photoKeys.length > 0;
@@ -66,7 +67,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }): ReactNode {
           icon="arrow-up"
           variant="filled"
           accessibilityLabel={getText('thread.send')}
-          isDisabled={!validBody}
+          isDisabled={!validBody || isPickingPhotos}
           onPress={sendDraft}
         />
       </Row>

@@ -2,9 +2,10 @@ import { Column, spacing, Text } from '@casita/ui';
 import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import type { ImageSource } from 'expo-image';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ResourcePlaceholder } from '../components/resource-placeholder';
 import { getContentPadding } from '../components/screen';
+import { useModalState } from '../components/use-modal-state';
 import { useLocale } from '../i18n/locale-context';
 import { useNow } from '../services/use-now';
 import { MessageBubble } from './message-bubble';
@@ -18,7 +19,7 @@ export function MessageList({ ticketId }: { ticketId: string }): ReactNode {
   const { formatDay } = useLocale();
   const now = useNow();
   const { messages, pages } = useThread(ticketId);
-  const [openPhoto, setOpenPhoto] = useState<ImageSource | null>(null);
+  const [openPhoto, setOpenPhoto] = useModalState<ImageSource | null>(null);
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
 
   const isKeyboardVisible = useKeyboardVisibility();

@@ -50,9 +50,15 @@ export class MessageOutbox {
     void this.sendQueue.runTask(() => this.deliverMessage(message));
   }
 
-  removeMessage(messageId: string): void {
-    const photoKeys = this.findMessage(messageId)?.photoKeys ?? [];
+  /** Removes the message and returns it. Its photos remain on the phone. */
+  withdrawMessage(messageId: string): UnsentMessage | undefined {
+    const message = this.findMessage(messageId);
     this.messageStore.setState((messages) => messages.filter(({ id }) => id !== messageId), true);
+    return message;
+  }
+
+  markDelivered(messageId: string): void {
+    const photoKeys = this.withdrawMessage(messageId)?.photoKeys ?? [];
     for (const photoKey of photoKeys) this.services.imagePicker.deletePhoto(photoKey);
   }
 
@@ -60,7 +66,7 @@ export class MessageOutbox {
     try {
       const photoUrls = await uploadPhotos(this.client.http, this.services.imagePicker, photoKeys);
       await this.client.connection.sendTicketMessage({ id, ticketId, body, photoUrls });
-      this.removeMessage(id);
+      this.markDelivered(id);
     } catch (error) {
       this.updateMessage(id, { deliveryState: 'failed', errorCode: getErrorCode(error) });
     }

@@ -16,12 +16,13 @@ import { FormField } from '../components/form-field';
 import { Screen } from '../components/screen';
 import { ScreenHeader } from '../components/screen-header';
 import { useLocale } from '../i18n/locale-context';
-import { PhotoAttachments } from './photo-attachments';
+import { PhotoAttachments, useIsPickingPhotos } from './photo-attachments';
 import { useNewTicket } from './use-new-ticket';
 
 function NewTicketFields({ device }: { device: Device | null }): ReactNode {
   const { getText, formatNumber } = useLocale();
   const { control, error, isSubmitting, submitForm } = useNewTicket(device);
+  const isPickingPhotos = useIsPickingPhotos();
   const categoryField = useController({ control, name: 'category' }).field;
   const photosField = useController({ control, name: 'photoKeys' }).field;
   return (
@@ -62,10 +63,19 @@ function NewTicketFields({ device }: { device: Device | null }): ReactNode {
         <Text variant="label">
           {getText('newTicket.photos', { maxCount: MAX_PHOTOS_PER_MESSAGE })}
         </Text>
-        <PhotoAttachments photoKeys={photosField.value} onChange={photosField.onChange} />
+        <PhotoAttachments
+          photoKeys={photosField.value}
+          onChange={photosField.onChange}
+          isDisabled={isSubmitting}
+        />
       </Column>
       <ErrorBanner error={error} />
-      <Button label={getText('newTicket.submit')} isBusy={isSubmitting} onPress={submitForm} />
+      <Button
+        label={getText('newTicket.submit')}
+        isBusy={isSubmitting}
+        isDisabled={isPickingPhotos}
+        onPress={submitForm}
+      />
     </>
   );
 }

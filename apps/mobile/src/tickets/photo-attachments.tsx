@@ -10,7 +10,7 @@ import {
   spacing,
   Touchable,
 } from '@casita/ui';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,12 +20,14 @@ import { useLocale } from '../i18n/locale-context';
 import type { ImagePickerService, PhotoSource } from '../services/services';
 import { useServices } from '../services/services-context';
 
+const PICK_MUTATION_KEY = ['pickPhotos'];
+
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
   { source: 'library', icon: 'images-outline' },
 ] as const;
 
-function findPhotoProblem({ size, type }: Blob): TextKey | undefined {
+function getPhotoErrorKey({ size, type }: Blob): TextKey | undefined {
   if (type !== 'image/jpeg' && type !== 'image/png') return 'errors.photo_type_unsupported';
   return size > MAX_PHOTO_BYTES ? 'errors.photo_too_large' : undefined;
 }
@@ -34,40 +36,50 @@ async function pickValidPhotos(
   imagePicker: ImagePickerService,
   source: PhotoSource,
   maxCount: number,
-): Promise<{ validKeys: string[]; problemKey?: TextKey }> {
+): Promise<{ validKeys: string[]; errorKey?: TextKey }> {
   const pickedKeys = await imagePicker.pickPhotos(source, maxCount);
-  if (pickedKeys === 'permission_denied')
-    return { validKeys: [], problemKey: 'photos.cameraDenied' };
+  if (pickedKeys === 'permission_denied') return { validKeys: [], errorKey: 'photos.cameraDenied' };
 
   const validKeys: string[] = [];
-  let problemKey: TextKey | undefined;
+  let errorKey: TextKey | undefined;
   for (const photoKey of pickedKeys) {
     // Some Android pickers ignore the selection limit.
-    const problem =
+    const photoErrorKey =
       validKeys.length < maxCount
-        ? findPhotoProblem(await imagePicker.readPhoto(photoKey))
+        ? getPhotoErrorKey(await imagePicker.readPhoto(photoKey))
         : 'photos.tooMany';
-    if (problem) imagePicker.deletePhoto(photoKey);
+    if (photoErrorKey) imagePicker.deletePhoto(photoKey);
     else validKeys.push(photoKey);
-    problemKey ??= problem;
+    errorKey ??= photoErrorKey;
   }
-  return { validKeys, problemKey };
+  return { validKeys, errorKey };
+}
+
+/** A form must not be submitted while a picked photo is still being converted. */
+export function useIsPickingPhotos(): boolean {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
 }
 
 interface PhotoAttachmentsProps {
+  isDisabled?: boolean;
   photoKeys: string[];
   onChange(photoKeys: string[]): void;
 }
 
-export function PhotoAttachments({ photoKeys, onChange }: PhotoAttachmentsProps): ReactNode {
+export function PhotoAttachments({
+  photoKeys,
+  onChange,
+  isDisabled,
+}: PhotoAttachmentsProps): ReactNode {
   const { getText } = useLocale();
   const { imagePicker } = useServices();
   const remainingCount = MAX_PHOTOS_PER_MESSAGE - photoKeys.length;
   const picking = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     mutationFn: (source: PhotoSource) => pickValidPhotos(imagePicker, source, remainingCount),
     onSuccess: ({ validKeys }) => onChange([...photoKeys, ...validKeys]),
   });
-  const problemKey = picking.error ? 'photos.unreadable' : picking.data?.problemKey;
+  const errorKey = picking.error ? 'photos.unreadable' : picking.data?.errorKey;
 
   function removePhoto(photoKey: string): void {
     onChange(photoKeys.filter((key) => key !== photoKey));
@@ -82,6 +94,7 @@ export function PhotoAttachments({ photoKeys, onChange }: PhotoAttachmentsProps)
             <Touchable
               key={photoKey}
               aria-label={getText('photos.remove', { number: index + 1 })}
+              disabled={isDisabled}
               onPress={() => removePhoto(photoKey)}
             >
               <Image
@@ -106,15 +119,15 @@ export function PhotoAttachments({ photoKeys, onChange }: PhotoAttachmentsProps)
               icon={icon}
               variant="outlined"
               isCompact
-              isDisabled={picking.isPending}
+              isDisabled={isDisabled || picking.isPending}
               onPress={() => picking.mutate(source)}
             />
           ))}
         </Row>
       )}
-      {problemKey && (
-        <Banner tone="danger" icon="alert-circle-outline" message={getText(problemKey)}>
-          {problemKey === 'photos.cameraDenied' && <OpenSettingsButton />}
+      {errorKey && (
+        <Banner tone="danger" icon="alert-circle-outline" message={getText(errorKey)}>
+          {errorKey === 'photos.cameraDenied' && <OpenSettingsButton />}
         </Banner>
       )}
     </Column>

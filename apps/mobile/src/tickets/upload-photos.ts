@@ -1,7 +1,7 @@
 import { type HttpClient, uploadPhoto } from '@casita/client';
 import type { ImagePickerService } from '../services/services';
 
-/** Returns the urls in the order of `photoKeys`. Uploads run in turn, so each has the full link. */
+/** Returns the urls in order. Uploads run sequentially, so each has the full bandwidth. */
 export async function uploadPhotos(
   http: HttpClient,
   imagePicker: ImagePickerService,

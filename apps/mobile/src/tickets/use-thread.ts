@@ -27,7 +27,7 @@ export function useThread(ticketId: string): {
   // The server can have stored a message whose acknowledgement was lost.
   const deliveredId = outboxMessages.find(({ id }) => storedIds.has(id))?.id;
   useEffect(() => {
-    if (deliveredId) outbox.removeMessage(deliveredId);
+    if (deliveredId) outbox.markDelivered(deliveredId);
   }, [deliveredId, outbox]);
 
   const storedMessages = (pages.data ?? []).map(

@@ -6,9 +6,9 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** The `inverse` variants are for the emergency banner and the photo viewer. */
+/** The `inverse` variants are for the emergency banner. */
 export type ButtonVariant =
-  'filled' | 'outlined' | 'tonal' | 'plain' | 'inverse' | 'inverseOutlined';
+  'filled' | 'outlined' | 'tonal' | 'plain' | 'destructive' | 'inverse' | 'inverseOutlined';
 
 interface ButtonColors {
   color: string;
@@ -26,6 +26,10 @@ export function getButtonColors(palette: Palette, variant: ButtonVariant): Butto
     },
     tonal: { color: palette.text, backgroundColor: palette.tones.neutral.surface },
     plain: { color: palette.tones.accent.text },
+    destructive: {
+      color: palette.tones.danger.text,
+      backgroundColor: palette.tones.danger.surface,
+    },
     inverse: { color: fixedColors.emergency, backgroundColor: fixedColors.white },
     inverseOutlined: { color: fixedColors.white, borderColor: fixedColors.white },
   };

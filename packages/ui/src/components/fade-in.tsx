@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../accessibility';
 import { MotionView } from './motion-view';
 
 export function FadeIn({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../accessibility';
 import { usePalette } from '../theme';
 import { radius, spacing } from '../tokens';
 import { Card } from './card';

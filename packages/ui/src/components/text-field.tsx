@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../accessibility';
 import { ColorSchemeContext, usePalette } from '../theme';
 import { maxFontScale, radius, spacing } from '../tokens';
 import { Column } from './layout';
@@ -21,6 +22,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  useAnnouncement(errorMessage);
   const borderColor = errorMessage ? palette.tones.danger.text : palette.outline;
   return (
     <Column gap="sm">
@@ -39,7 +41,7 @@ export function TextField({
         {...props}
       />
       {errorMessage !== undefined && (
-        <Text variant="small" tone="danger" role="alert" aria-live="polite">
+        <Text variant="small" tone="danger" role="alert">
           {errorMessage}
         </Text>
       )}

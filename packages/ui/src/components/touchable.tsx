@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../accessibility';
 import { MIN_TOUCH_SIZE } from '../tokens';
 import { MotionView } from './motion-view';
 
