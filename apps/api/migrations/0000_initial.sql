@@ -36,6 +36,7 @@ CREATE TABLE `devices` (
 	`has_open_command` integer DEFAULT false NOT NULL,
 	`state_version` integer DEFAULT 0 NOT NULL,
 	`last_update_at` integer,
+	`hub_timestamp` integer,
 	`lock_state_reported_at` integer,
 	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE no action
 );
@@ -62,6 +63,7 @@ CREATE TABLE `hub_nodes` (
 	`is_available` integer NOT NULL,
 	`is_unsupported_detector` integer DEFAULT false NOT NULL,
 	`endpoints` text NOT NULL,
+	`state_payload` text,
 	`announced_operation` text,
 	PRIMARY KEY(`unit_id`, `hardware_id`)
 );
@@ -149,7 +151,8 @@ CREATE TABLE `pin_slots` (
 	`resident_id` text NOT NULL,
 	`guest_name` text,
 	`is_confirmed` integer DEFAULT false NOT NULL,
-	`revoked_at` integer
+	`revoked_at` integer,
+	`is_cleared` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `pin_slots_slot` ON `pin_slots` (`unit_id`,`discovery_id`,`slot`);--> statement-breakpoint
@@ -165,6 +168,7 @@ CREATE TABLE `lock_activity` (
 	`notice` text,
 	`is_inferred` integer NOT NULL,
 	`occurred_at` integer NOT NULL,
+	`hub_timestamp` integer,
 	FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -174,7 +178,7 @@ CREATE TABLE `alert_reminders` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`event_id` text NOT NULL,
 	`next_reminder_at` integer NOT NULL,
-	`last_reminder_at` integer NOT NULL
+	`remind_until` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `health_incidents` (
@@ -206,7 +210,7 @@ CREATE TABLE `push_deliveries` (
 CREATE INDEX `push_deliveries_session` ON `push_deliveries` (`session_id`,`is_alarm`);--> statement-breakpoint
 CREATE INDEX `push_deliveries_due` ON `push_deliveries` (`next_attempt_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `push_deliveries_collapse` ON `push_deliveries` (`collapse_key`,`session_id`);--> statement-breakpoint
-CREATE TABLE `sensor_notices` (
+CREATE TABLE `sensor_notifications` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`occurred_at` integer NOT NULL
 );
@@ -250,7 +254,7 @@ CREATE TABLE `sensor_events` (
 	`value` text NOT NULL,
 	`is_test` integer NOT NULL,
 	`occurred_at` integer NOT NULL,
-	`hub_timestamp` integer,
+	`move_in_cutoff_at` integer NOT NULL,
 	`acknowledged_at` integer
 );
 --> statement-breakpoint

@@ -1,7 +1,13 @@
-import type { Clock } from '@casita/contracts';
-import { type DynamicModule, Module, StandardSchemaValidationPipe } from '@nestjs/common';
+import type { Server } from 'node:http';
+import { type Clock, SECOND_MS } from '@casita/contracts';
+import {
+  type BeforeApplicationShutdown,
+  type DynamicModule,
+  Module,
+  StandardSchemaValidationPipe,
+} from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
-import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_PIPE, HttpAdapterHost } from '@nestjs/core';
 import { EventEmitterModule } from '@nestjs/event-emitter';
 import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import type { Logger } from 'pino';
@@ -21,6 +27,8 @@ import { SensorsModule } from './sensors/sensors.module';
 import { SessionsModule } from './sessions/sessions.module';
 import { TicketsModule } from './tickets/tickets.module';
 import { UnitManagementModule } from './unit-management/unit-management.module';
+
+const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 @Module({
   imports: [
@@ -44,7 +52,15 @@ import { UnitManagementModule } from './unit-management/unit-management.module';
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
   ],
 })
-export class AppModule {
+export class AppModule implements BeforeApplicationShutdown {
+  constructor(private readonly adapterHost: HttpAdapterHost) {}
+
+  /** Reports are not processed during shutdown, so a stalled request must not prolong it. */
+  beforeApplicationShutdown(): void {
+    const server: Server = this.adapterHost.httpAdapter.getHttpServer();
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  }
+
   static register(config: AppConfig, clock: Clock, logger: Logger): DynamicModule {
     return {
       module: AppModule,

@@ -26,7 +26,7 @@ const baseDeviceSchema = z.object({
   batteryPct: z.number().nullable(),
   batteryLow: z.boolean(),
   lastUpdateAt: timestampSchema.nullable(),
-  /** Increases with every change. Of two copies of a device, the higher version is current. */
+  /** Increases with every stored change, which excludes `online` during a broker outage. */
   stateVersion: z.number(),
 });
 

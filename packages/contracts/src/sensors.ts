@@ -5,7 +5,7 @@ export const sensorKindSchema = z.enum(['contact', 'flood', 'smoke', 'co']);
 export type SensorKind = z.infer<typeof sensorKindSchema>;
 export type HazardKind = Exclude<SensorKind, 'contact'>;
 
-export const sensorValueSchema = z.enum(['open', 'closed', 'wet', 'dry', 'alarm', 'clear']);
+const sensorValueSchema = z.enum(['open', 'closed', 'wet', 'dry', 'alarm', 'clear']);
 export type SensorValue = z.infer<typeof sensorValueSchema>;
 
 export const SENSOR_VALUES: Record<SensorKind, { alert: SensorValue; normal: SensorValue }> = {

@@ -13,11 +13,10 @@ function createPlan(change: DeviceChange, ...writes: FieldWrite[]): CommandPlan 
 export function planCommand(
   { profile, reading }: DeviceRow,
   change: DeviceChange,
-  replaced: DeviceChange | undefined,
+  replaced: CommandPlan | undefined,
 ): CommandPlan {
   if (change.action === 'set_thermostat' && profile.type === 'thermostat') {
-    const inherited = replaced?.action === 'set_thermostat' ? replaced.payload : {};
-    return planThermostatCommand(profile, reading, change.payload, inherited);
+    return planThermostatCommand(profile, reading, change.payload, replaced);
   }
   if (change.action === 'set_power' && ['switch', 'outlet', 'dimmer'].includes(profile.type)) {
     return createPlan(change, { field: 'on', value: change.payload.on });

@@ -73,7 +73,7 @@ export class CommandsService implements OnModuleInit {
     if (storedCommand) return storedCommand;
 
     const replaced = device.hasOpenCommand ? this.log.findOpenCommand(device.id) : undefined;
-    const plan = planCommand(device, change, replaced?.plan.change);
+    const plan = planCommand(device, change, replaced?.plan);
     if (device.profile.type === 'lock')
       this.lockAccess.getActiveGrant(session.residentId, device.id);
     if (!this.presenter.isOnline(device))
@@ -120,21 +120,24 @@ export class CommandsService implements OnModuleInit {
     return isPlanConfirmed(command.plan, device, report.reading);
   }
 
-  private recordConfirmation({ previousDevice, device }: AppliedReport): void {
-    if (!previousDevice.hasOpenCommand || device.hasOpenCommand) return;
-
-    const command = this.log.findOpenCommand(device.id);
+  private recordConfirmation({ device, isConfirmation }: AppliedReport): void {
+    const command = isConfirmation && this.log.findOpenCommand(device.id);
     if (command) this.log.updateStatus(device.unitId, command, { status: 'confirmed' });
   }
 
   private handleCommandResult(report: CommandResultReport): void {
     const device = this.devices.findDeviceByAddress(report);
     const command = device && this.log.findOpenCommand(device.id);
+    if (!command) return;
+
     // While a command is queued, the result belongs to the command that it replaced.
-    if (command?.status === 'queued') {
+    if (command.status === 'queued') {
       this.sendQueuedCommand(command);
-    } else if (command && report.outcome !== 'success') {
+    } else if (report.outcome !== 'success') {
       this.closeCommand(command, { status: 'failed', failureReason: report.outcome });
+    } else if (isPlanConfirmed(command.plan, device, device.reading)) {
+      // A lock that already has the requested state reports success and no new state.
+      this.closeCommand(command, { status: 'confirmed' });
     }
   }
 

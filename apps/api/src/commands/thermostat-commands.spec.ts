@@ -154,4 +154,18 @@ describe('a thermostat with two setpoints', () => {
 
     expect(await fetchState()).toMatchObject({ mode: 'auto', targetC: 24 });
   });
+
+  it('keeps the gap to a setpoint that an unconfirmed command wrote', async () => {
+    const { thermostat, runChange, listLastWrites } = await startThermostat('cool');
+    thermostat.behavior = 'never_respond';
+    await runChange({ targetC: 21 });
+
+    await runChange({ mode: 'heat' });
+
+    expect(listLastWrites()).toEqual([
+      ['system_mode', 'heat'],
+      [COOL, 24],
+      [HEAT, 21],
+    ]);
+  });
 });

@@ -88,13 +88,27 @@ function planDeadbandWrites(
   return [];
 }
 
-/** `inherited` holds the unconfirmed fields of the command that `request` replaces. */
+/** Returns the closest setpoints that the device can hold, with or without `unconfirmedWrites`. */
+function getInnermostSetpoints(
+  reading: DeviceReading,
+  unconfirmedWrites: FieldWrite[],
+): DeviceReading {
+  let { heatSetpointC, coolSetpointC } = reading;
+  for (const { field, value } of unconfirmedWrites) {
+    if (field === 'heatSetpointC') heatSetpointC = Math.max(value, heatSetpointC ?? value);
+    if (field === 'coolSetpointC') coolSetpointC = Math.min(value, coolSetpointC ?? value);
+  }
+  return { heatSetpointC, coolSetpointC };
+}
+
+/** `request` inherits the fields that it omits from `replaced`, the device's unconfirmed command. */
 export function planThermostatCommand(
   profile: ThermostatProfile,
   reading: DeviceReading,
   request: ThermostatPayload,
-  inherited: ThermostatPayload,
+  replaced: CommandPlan | undefined,
 ): CommandPlan {
+  const inherited = replaced?.change.action === 'set_thermostat' ? replaced.change.payload : {};
   const requestedMode = request.mode ?? inherited.mode;
   const mode = requestedMode ?? reading.mode ?? null;
   validateRequest(profile, mode, request);
@@ -115,11 +129,12 @@ export function planThermostatCommand(
 
   const targetC = clampTarget(unroundedTargetC, getModeRange(profile, mode));
   const targetWrites = planTargetWrites(profile, reading, mode, targetC);
+  const setpoints = getInnermostSetpoints(reading, replaced?.writes ?? []);
   return {
     change: { action: 'set_thermostat', payload: { mode: requestedMode, targetC } },
     writes: [
       ...modeWrites,
-      ...planDeadbandWrites(profile, reading, mode, targetC),
+      ...planDeadbandWrites(profile, setpoints, mode, targetC),
       ...targetWrites,
     ],
     expectedValues: [...modeWrites, ...targetWrites],

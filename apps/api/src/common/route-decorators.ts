@@ -22,7 +22,7 @@ export interface SessionRequest extends Request {
   activeSession?: ActiveSession;
 }
 
-export type RouteAccess = 'public' | 'platform' | 'resident';
+type RouteAccess = 'public' | 'platform' | 'resident';
 
 /** Sets the credential that a route requires. The default is `resident`: a session token. */
 export const Access = Reflector.createDecorator<RouteAccess>();

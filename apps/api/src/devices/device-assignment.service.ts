@@ -82,10 +82,8 @@ export class DeviceAssignmentService {
           discoveryId,
           reading,
           hubTimestamp: reportedAt,
-          // An alert that is still active is dated now, so that the current residents see it.
-          mayBeQueued: !reading.isAlert,
+          mayBeQueued: true,
           isReplay: true,
-          isTest: false,
         });
       }
       if (endpoint.connectivity === 'online')

@@ -19,6 +19,7 @@ export interface AppliedReport {
   previousDevice: DeviceRow;
   device: DeviceRow;
   occurredAt: number;
+  isConfirmation: boolean;
 }
 
 /** Returns true when `report` confirms the open command of `device`, which includes the report. */
@@ -77,17 +78,18 @@ export class DeviceReports
     if (report.isReplay && isDeepStrictEqual(reading, previousDevice.reading)) return;
 
     const occurredAt = getOccurredAt(previousDevice, report, now);
+    const isConfirmation =
+      previousDevice.hasOpenCommand && this.confirmsCommand({ ...previousDevice, reading }, report);
     const device = this.devices.updateDevice(previousDevice, {
       reading,
       lastUpdateAt: occurredAt,
+      hubTimestamp: report.hubTimestamp,
       lockStateReportedAt: report.reading.lockState
         ? occurredAt
         : previousDevice.lockStateReportedAt,
-      hasOpenCommand:
-        previousDevice.hasOpenCommand &&
-        !this.confirmsCommand({ ...previousDevice, reading }, report),
+      hasOpenCommand: previousDevice.hasOpenCommand && !isConfirmation,
     });
-    this.emit('applied', { report, previousDevice, device, occurredAt });
+    this.emit('applied', { report, previousDevice, device, occurredAt, isConfirmation });
   }
 
   private applyEndpointChange(endpoint: DiscoveredEndpoint): void {

@@ -40,6 +40,7 @@ export class DevicesService {
           hasOpenCommand: bindColumn(devices.hasOpenCommand),
           stateVersion: bindColumn(devices.stateVersion),
           lastUpdateAt: bindColumn(devices.lastUpdateAt),
+          hubTimestamp: bindColumn(devices.hubTimestamp),
           lockStateReportedAt: bindColumn(devices.lockStateReportedAt),
         })
         .where(isDevice)

@@ -154,6 +154,18 @@ describe('device state', () => {
 
     expect((await resident.fetchDevice(outlet)).state.on).toBe(true);
   });
+
+  it('is read although an unrelated expose is invalid', async () => {
+    const { hub, unit, api, resident, smoke } = await startOccupiedUnit();
+    const exposes = [...smoke.definition.exposes, { type: 'enum', property: null }];
+    const detector = hub.addZigbeeDevice('Attic', { ...smoke.definition, exposes });
+    await api.waitForIdle();
+    await unit.assignDevice(detector);
+
+    detector.reportValues({ smoke: true });
+
+    expect((await resident.fetchDevice(detector)).state.state).toBe('alert');
+  });
 });
 
 describe('device connectivity', () => {
@@ -210,5 +222,27 @@ describe('device connectivity', () => {
     await api.restartServer();
 
     expect((await resident.fetchDevice(outlet)).online).toBe(true);
+  });
+
+  it('is restored after a late last will by any message from the bridge', async () => {
+    const { hub, resident, outlet } = await startOccupiedUnit('outlet');
+    hub.publishReport('hub/connected', '0', { retain: true });
+
+    hub.publishReport('zigbee2mqtt/bridge/health', {});
+
+    expect((await resident.fetchDevice(outlet)).online).toBe(true);
+  });
+
+  it('stays offline when an offline device is disabled and enabled again', async () => {
+    const { hub, resident, smoke } = await startOccupiedUnit('smoke');
+    const { hardwareId, friendlyName, definition } = smoke;
+    smoke.setOnline(false);
+    hub.publishReport('zigbee2mqtt/bridge/devices', [
+      { ieee_address: hardwareId, friendly_name: friendlyName, definition, disabled: true },
+    ]);
+
+    hub.publishDeviceList();
+
+    expect((await resident.fetchDevice(smoke)).online).toBe(false);
   });
 });

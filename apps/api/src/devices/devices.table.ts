@@ -20,6 +20,8 @@ export const devices = sqliteTable(
     hasOpenCommand: integer({ mode: 'boolean' }).notNull().default(false),
     stateVersion: integer().notNull().default(0),
     lastUpdateAt: integer(),
+    /** The `hubTimestamp` of the latest report, which identifies a copy that the hub resends. */
+    hubTimestamp: integer(),
     lockStateReportedAt: integer(),
   },
   (table) => [uniqueIndex('devices_endpoint').on(table.unitId, table.discoveryId)],

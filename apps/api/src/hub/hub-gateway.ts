@@ -89,8 +89,13 @@ export class HubGateway implements OnApplicationBootstrap {
       payload: packet.payload.toString().trim(),
       isRetained: packet.retain,
     };
-    if (protocol === 'hub' && subtopic === 'connected') this.hubs.handleConnectionNotice(message);
-    else this.adapters.get(protocol)?.handleMessage(message);
+    const adapter = this.adapters.get(protocol);
+    if (adapter) {
+      this.hubs.recordActivity(message);
+      adapter.handleMessage(message);
+    } else if (protocol === 'hub' && subtopic === 'connected') {
+      this.hubs.handleConnectedMessage(message);
+    }
   }
 
   private logRejectedPacket(packet: IPublishPacket, error: unknown): void {

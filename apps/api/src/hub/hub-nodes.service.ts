@@ -37,6 +37,7 @@ export class HubNodesService {
           isAvailable: bindColumn(hubNodes.isAvailable),
           isUnsupportedDetector: bindColumn(hubNodes.isUnsupportedDetector),
           endpoints: bindColumn(hubNodes.endpoints),
+          statePayload: bindColumn(hubNodes.statePayload),
           announcedOperation: bindColumn(hubNodes.announcedOperation),
         })
         .where(isNode)

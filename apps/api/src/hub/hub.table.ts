@@ -52,6 +52,8 @@ export const hubNodes = sqliteTable(
     isAvailable: integer({ mode: 'boolean' }).notNull(),
     isUnsupportedDetector: integer({ mode: 'boolean' }).notNull().default(false),
     endpoints: createEndpointsColumn().notNull(),
+    /** A Nuki lock's latest `state` payload. */
+    statePayload: text(),
     /** An operation that the lock announced before its motor moved. */
     announcedOperation: text({ mode: 'json' }).$type<{
       operation: LockOperation;

@@ -19,7 +19,7 @@ export interface ThermostatProfile extends TargetRange {
   dualSetpointLimits: { minHeatC: number; maxCoolC: number } | null;
 }
 
-export interface LockProfile {
+interface LockProfile {
   type: 'lock';
   supportsPinProgramming: boolean;
   supportsBluetooth: boolean;
@@ -49,6 +49,8 @@ export interface DeviceReading {
   lockState?: LockState;
   jammed?: boolean;
   isAlert?: boolean;
+  /** Accompanies `isAlert`: the detector is running a self-test. */
+  isTest?: boolean;
   batteryPct?: number;
   batteryLow?: boolean;
 }
@@ -89,7 +91,6 @@ export interface ReadingReport extends EndpointAddress, ReportTiming {
   reading: DeviceReading;
   /** A stored copy of an earlier report, which confirms no command and repeats no alarm. */
   isReplay: boolean;
-  isTest: boolean;
 }
 
 export interface CommandResultReport extends EndpointAddress {

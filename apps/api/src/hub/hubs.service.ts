@@ -108,7 +108,7 @@ export class HubsService {
     );
   }
 
-  handleConnectionNotice({ unitId, payload, isRetained }: HubMessage): void {
+  handleConnectedMessage({ unitId, payload, isRetained }: HubMessage): void {
     if (payload !== '0' && payload !== '1') throw new InvalidMessageError('payload must be 0 or 1');
 
     const isConnected = payload === '1';
@@ -125,24 +125,25 @@ export class HubsService {
   }
 
   /**
-   * Records that a device report arrived, which proves that the hub is connected even when its
+   * Records that a live message arrived, which proves that the hub is connected even when its
    * last will was delivered after it reconnected.
    */
-  recordActivity({ unitId, isRetained }: HubMessage): { mayBeQueued: boolean } {
-    if (isRetained) return { mayBeQueued: true };
+  recordActivity({ unitId, isRetained }: HubMessage): void {
+    if (isRetained) return;
 
     const now = this.clock.now();
     const hub = this.findHub(unitId);
     if (!hub?.isConnected) {
       this.updateHub(unitId, { isConnected: true, connectedAt: now, lastSeenAt: now });
-      return { mayBeQueued: true };
-    }
-    if (now - (hub.lastSeenAt ?? 0) >= LAST_SEEN_RESOLUTION_MS) {
+    } else if (now - (hub.lastSeenAt ?? 0) >= LAST_SEEN_RESOLUTION_MS) {
       this.hubsByUnit.invalidateKey(unitId);
       this.statements.updateLastSeenAt.run({ unitId, lastSeenAt: now });
     }
-    const reconnectedAt = Math.max(hub.connectedAt ?? 0, this.broker.connectedAt);
-    return { mayBeQueued: now - reconnectedAt <= BACKLOG_WINDOW_MS };
+  }
+
+  isInBacklogWindow({ unitId, isRetained }: HubMessage): boolean {
+    const reconnectedAt = Math.max(this.findHub(unitId)?.connectedAt ?? 0, this.broker.connectedAt);
+    return isRetained || this.clock.now() - reconnectedAt <= BACKLOG_WINDOW_MS;
   }
 
   updateHub(unitId: string, changes: Partial<HubRow>): void {

@@ -12,7 +12,7 @@ import {
 } from '@casita/contracts';
 import { Inject, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { ApiError, requireFound } from '../common/api-error';
 import { AppClock } from '../common/app-clock';
@@ -22,7 +22,9 @@ import { SecretCipher } from '../common/secret-cipher';
 import { type AppConfig, extractMailAddress } from '../config/app-config';
 import { Database } from '../database/database';
 import { DevicesService } from '../devices/devices.service';
+import type { DeviceRow } from '../devices/devices.table';
 import { LockAccessService } from '../lock-access/lock-access.service';
+import { supportsPinProgramming } from '../lock-access/pin-slots.service';
 import { MailService } from '../mail/mail.service';
 import { ResidentsService } from '../residents/residents.service';
 import type { ResidentRow } from '../residents/residents.table';
@@ -60,7 +62,7 @@ export class InvitationsService {
   async createInvitation(request: InvitationRequest): Promise<InvitationSummary> {
     const unit = this.units.getUnit(request.unitId);
     const grants = request.lockAccess ?? [];
-    for (const grant of grants) this.lockAccess.getGrantableLock(unit.id, grant.deviceId, grant);
+    this.validateRequest(request);
 
     const now = this.clock.now();
     const code = generateCode(INVITATION_CODE_LENGTH, INVITATION_CODE_ALPHABET);
@@ -142,6 +144,7 @@ export class InvitationsService {
       const isLockStillAssigned = this.devices.findDevice(grant.deviceId) !== undefined;
       if (isLockStillAssigned) this.lockAccess.grantAccess(resident, grant.deviceId, grant);
     }
+    this.revokeOlderInvitations(invitation);
     this.updateInvitation(invitation.id, { status: 'accepted', lockAccessCipher: null });
     return resident;
   }
@@ -171,17 +174,52 @@ export class InvitationsService {
     }
   }
 
-  private listPendingInvitations({ unitId, email }: ResidentRow): InvitationRow[] {
+  /** Throws 409 when an unexpired invitation to another address grants `pin` for `lock`. */
+  assertPinIsUnreserved(lock: DeviceRow, pin: string, email: string): void {
+    const isReserved = this.listUnitInvitations(lock.unitId)
+      .filter((invitation) => invitation.email !== email && invitation.expiresAt > this.clock.now())
+      .flatMap((invitation) => this.decryptGrants(invitation))
+      .some((grant) => grant.deviceId === lock.id && grant.pin === pin);
+    if (isReserved && supportsPinProgramming(lock))
+      throw new ApiError('conflict', `pin: a pending invitation has this PIN for lock ${lock.id}`);
+  }
+
+  private validateRequest({ unitId, email, moveInAt, lockAccess }: InvitationRequest): void {
+    const resident = this.residents.findUnitResident(unitId, email);
+    const isAwaitingMoveIn = resident !== undefined && resident.moveInAt > this.clock.now();
+    if (isAwaitingMoveIn && moveInAt && Date.parse(moveInAt) !== resident.moveInAt) {
+      throw new ApiError(
+        'conflict',
+        `moveInAt: resident ${resident.id} moves in at ${toIsoString(resident.moveInAt)}; move the resident out before changing the date`,
+      );
+    }
+    for (const grant of lockAccess ?? []) {
+      const lock = this.lockAccess.getGrantableLock(unitId, grant.deviceId, grant);
+      this.lockAccess.assertPinIsUnshared(lock, grant.pin, resident?.id);
+      this.assertPinIsUnreserved(lock, grant.pin, email);
+    }
+  }
+
+  /** An older invitation would restore the lock access that `invitation` replaces. */
+  private revokeOlderInvitations(invitation: InvitationRow): void {
+    const pendingIds = this.listPendingInvitations(invitation).map(({ id }) => id);
+    for (const id of pendingIds.slice(0, pendingIds.indexOf(invitation.id)))
+      this.revokeInvitation(id);
+  }
+
+  private listPendingInvitations(recipient: { unitId: string; email: string }): InvitationRow[] {
+    return this.listUnitInvitations(recipient.unitId).filter(
+      ({ email }) => email === recipient.email,
+    );
+  }
+
+  /** Lists the unit's pending invitations, oldest first. */
+  private listUnitInvitations(unitId: string): InvitationRow[] {
     return this.database.orm
       .select()
       .from(invitations)
-      .where(
-        and(
-          eq(invitations.unitId, unitId),
-          eq(invitations.email, email),
-          eq(invitations.status, 'pending'),
-        ),
-      )
+      .where(and(eq(invitations.unitId, unitId), eq(invitations.status, 'pending')))
+      .orderBy(sql`rowid`)
       .all();
   }
 

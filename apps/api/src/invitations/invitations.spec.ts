@@ -1,4 +1,4 @@
-import { DAY_MS } from '@casita/contracts';
+import { DAY_MS, toIsoString } from '@casita/contracts';
 import { SAMPLE_PROPERTY } from '@casita/simulators';
 import { describe, expect, it } from 'vitest';
 import { readStoredBytes, startTestApi } from '../../test/test-api';
@@ -202,5 +202,35 @@ describe('sign-in with an invitation', () => {
     await signIn();
 
     expect(readStoredBytes(api)).not.toMatch(new RegExp(invitation.code.replaceAll('-', '-?')));
+  });
+
+  it('revokes an older invitation to the same address', async () => {
+    const { api, unit } = await startOccupiedUnit();
+    const { email, code } = await createTestInvitation(api, unit);
+
+    await createTestResident(api, unit, { email });
+
+    const response = await api.anonymous.post('/invitations/validate').send({ code });
+    expect(response.body.code).toBe('invitation_revoked');
+  });
+});
+
+describe('a second invitation before move-in', () => {
+  it('returns 409 for a different moveInAt', async () => {
+    const { api, unit } = await startOccupiedUnit();
+    const now = api.clock.now();
+    const { email } = await createTestResident(api, unit, { moveInAt: toIsoString(now + DAY_MS) });
+
+    const response = await api.platform.post('/platform/invitations').send({
+      unitId: unit.id,
+      email,
+      displayName: 'Ana',
+      moveInAt: toIsoString(now + 30 * DAY_MS),
+    });
+
+    expect(response.body).toMatchObject({
+      statusCode: 409,
+      message: expect.stringMatching(/^moveInAt:/),
+    });
   });
 });

@@ -93,4 +93,18 @@ describe('a guest PIN', () => {
 
     expect(await roommate.fetchJson(path)).toEqual([]);
   });
+
+  it.each([
+    [HOUR_MS - 1, false],
+    [HOUR_MS, true],
+  ])('that starts in one hour is, after %i ms, accepted: %s', async (elapsedMs, isAccepted) => {
+    const { api, resident, lock } = await startWithAccess();
+    const { pin } = await resident.createGuestPin(lock, {
+      validFrom: toIsoString(api.clock.now() + HOUR_MS),
+    });
+
+    await api.advanceTime(elapsedMs);
+
+    expect(lock.enterPin(pin)).toBe(isAccepted);
+  });
 });

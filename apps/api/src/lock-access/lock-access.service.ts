@@ -18,7 +18,7 @@ import type { ResidentRow } from '../residents/residents.table';
 import { CredentialsService } from './credentials.service';
 import type { CredentialRow } from './lock-access.table';
 import { PinReconciler } from './pin-reconciler';
-import { PinSlotsService } from './pin-slots.service';
+import { PinSlotsService, supportsPinProgramming } from './pin-slots.service';
 import { RevocationsService } from './revocations.service';
 
 /** Residents' own access to locks. Call the methods that write inside a transaction. */
@@ -88,6 +88,16 @@ export class LockAccessService {
     return lock;
   }
 
+  /** Throws 409 for a PIN of another person, who would still know it after their access ends. */
+  assertPinIsUnshared(lock: DeviceRow, pin: string, residentId: string | undefined): void {
+    const isShared = this.credentials
+      .listLockCredentials(lock.id)
+      .filter((row) => row.residentId !== residentId || row.guestName !== null)
+      .some(({ pinCipher }) => this.cipher.decryptText(pinCipher) === pin);
+    if (isShared && supportsPinProgramming(lock))
+      throw new ApiError('conflict', `pin: another person has this PIN for lock ${lock.id}`);
+  }
+
   grantAccess(
     resident: ResidentRow,
     deviceId: string,
@@ -102,7 +112,7 @@ export class LockAccessService {
     const requestedFrom = Date.parse(request.validFrom);
     const hasMovedIn = resident.moveInAt <= this.clock.now();
     const grant = this.credentials.saveCredential({
-      // A changed PIN gets a new id, and therefore a new slot.
+      // A changed PIN gets a new id, so the slot of the previous PIN does not confirm it.
       id: keepsPin ? previous.id : randomUUID(),
       deviceId: lock.id,
       residentId: resident.id,
@@ -117,7 +127,7 @@ export class LockAccessService {
     });
     if (previous) this.revocations.recordGrantChange(lock, previous, grant);
     this.clampGuestPins(grant);
-    this.reconciler.reconcileLock(lock);
+    this.reconciler.verifyLock(lock);
     return this.toSummary(lock, grant);
   }
 

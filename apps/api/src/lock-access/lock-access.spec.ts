@@ -145,14 +145,17 @@ describe('pending revocations of a Nuki lock', () => {
   it.each([
     [DAY_MS - 1, 0],
     [DAY_MS, 1],
-  ])('%i ms after a grant is shortened to one day number %i', async (elapsedMs, expectedCount) => {
-    const { api, changeGrant, listRevocations } = await startWithNukiGrant();
-    await changeGrant({ validTo: new Date(api.clock.now() + DAY_MS) });
+  ])(
+    'have, %i ms after a grant is shortened to one day, a count of %i',
+    async (elapsedMs, expectedCount) => {
+      const { api, changeGrant, listRevocations } = await startWithNukiGrant();
+      await changeGrant({ validTo: new Date(api.clock.now() + DAY_MS) });
 
-    await api.advanceTime(elapsedMs);
+      await api.advanceTime(elapsedMs);
 
-    expect(await listRevocations()).toHaveLength(expectedCount);
-  });
+      expect(await listRevocations()).toHaveLength(expectedCount);
+    },
+  );
 
   it('do not include a grant that is only extended', async () => {
     const { api, changeGrant, listRevocations } = await startWithNukiGrant();

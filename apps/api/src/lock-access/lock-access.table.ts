@@ -37,7 +37,7 @@ export type NewCredential = typeof lockCredentials.$inferInsert;
 
 /**
  * Every keypad slot that may hold a PIN of ours. A row is committed before the write is sent and
- * deleted only after the lock reports the slot empty. It names the hardware rather than the
+ * cleared only after the lock reports the slot empty. It names the hardware rather than the
  * device, so that deletion continues after the lock is unassigned.
  */
 export const pinSlots = sqliteTable(
@@ -53,6 +53,8 @@ export const pinSlots = sqliteTable(
     guestName: text(),
     isConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
     revokedAt: integer(),
+    /** The row stays until the slot is reused, because the report may have been a late answer. */
+    isCleared: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('pin_slots_slot').on(table.unitId, table.discoveryId, table.slot),

@@ -1,6 +1,10 @@
 import { HOUR_MS, SECOND_MS } from '@casita/contracts';
 import { describe, expect, it } from 'vitest';
-import { createTestResident, listSetPayloads, startOccupiedUnit } from '../../test/test-resident';
+import {
+  createTestInvitation,
+  createTestResident,
+  startOccupiedUnit,
+} from '../../test/test-resident';
 
 const RETRY_DELAY_MS = 15 * SECOND_MS;
 
@@ -64,21 +68,6 @@ describe('writing a PIN', () => {
     expect(getSlots()).toEqual({ 10: '9999', 11: '1357' });
   });
 
-  it('fails after three rejected writes', async () => {
-    const { api, unit, resident, lock, fetchPinStatus } = await startWithKeypadLock();
-    lock.rejectsPinWrites = true;
-    await resident.grantAccess(lock);
-
-    await api.advanceTime(RETRY_DELAY_MS);
-
-    expect({ pinStatus: await fetchPinStatus(), writeCount: listSetPayloads(unit).length }).toEqual(
-      {
-        pinStatus: 'failed',
-        writeCount: 3,
-      },
-    );
-  });
-
   it.each([
     [HOUR_MS - 1, 0],
     [HOUR_MS, 1],
@@ -115,15 +104,40 @@ describe('writing a PIN', () => {
     expect(await fetchPinStatus()).not.toBe('active');
   });
 
-  it('restores a PIN that a roommate shared once the roommate moves out', async () => {
-    const { api, unit, resident, lock, fetchPinStatus } = await startWithKeypadLock();
-    const roommate = await createTestResident(api, unit);
-    await roommate.grantAccess(lock, { pin: '1111' });
-    await resident.grantAccess(lock, { pin: '1111' });
+  it.each([
+    [2, 'pending'],
+    [3, 'failed'],
+  ])('after %i rejected writes is %s', async (writeCount, expectedStatus) => {
+    const { api, resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    lock.rejectsPinWrites = true;
+    await resident.grantAccess(lock);
 
-    await roommate.moveOut();
+    for (let index = 0; index < writeCount; index += 1) await api.advanceTime(RETRY_DELAY_MS);
+
+    expect(await fetchPinStatus()).toBe(expectedStatus);
+  });
+
+  it('is active when the lock applies the write after it answers the read', async () => {
+    const { api, resident, lock, fetchPinStatus } = await startWithKeypadLock();
+    lock.rejectsPinWrites = true;
+    const { pin } = await resident.grantAccess(lock);
+    lock.pinsBySlot.set(10, pin);
+
+    await api.advanceTime(RETRY_DELAY_MS);
 
     expect(await fetchPinStatus()).toBe('active');
+  });
+
+  it('is repeated when the lock returns without its codes', async () => {
+    const { api, resident, lock, getSlots } = await startWithKeypadLock();
+    const { pin } = await resident.grantAccess(lock);
+    lock.setOnline(false);
+    lock.pinsBySlot.clear();
+
+    lock.setOnline(true);
+
+    await api.waitForIdle();
+    expect(getSlots()).toEqual({ 10: pin });
   });
 });
 
@@ -196,4 +210,56 @@ describe('deleting a PIN', () => {
     await api.waitForIdle();
     expect(getSlots()).toEqual({});
   });
+
+  it.each([
+    ['an unknown slot status', ['not_supported_2']],
+    ['a late answer to an earlier read', ['available', 'enabled']],
+  ])('continues after %s', async (_description, statuses) => {
+    const { api, resident, lock, getSlots } = await startWithKeypadLock();
+    await resident.grantAccess(lock);
+    lock.behavior = 'never_respond';
+    await resident.revokeAccess(lock);
+    lock.behavior = 'respond';
+    for (const status of statuses) lock.publishPayload({ users: { 10: { status } } });
+    await api.waitForIdle();
+
+    await api.advanceTime(RETRY_DELAY_MS);
+
+    expect(getSlots()).toEqual({});
+  });
+});
+
+describe("a roommate's PIN", () => {
+  const requests = {
+    grant: ({ api, resident, lock }, grant) =>
+      api.platform.put(`/platform/residents/${resident.id}/lock-access/${lock.id}`).send(grant),
+    invitation: ({ api, unit }, grant) =>
+      api.platform.post('/platform/invitations').send({
+        unitId: unit.id,
+        email: 'luis@example.com',
+        displayName: 'Luis',
+        lockAccess: [grant],
+      }),
+  };
+
+  it.each([
+    ['grant', 'accepted', createTestResident],
+    ['grant', 'pending', createTestInvitation],
+    ['invitation', 'accepted', createTestResident],
+    ['invitation', 'pending', createTestInvitation],
+  ])(
+    'is refused in a new %s while their invitation is %s',
+    async (requestType, _status, createRoommate) => {
+      const context = await startWithKeypadLock();
+      const grant = context.unit.createLockGrant(context.lock, { pin: '1111' });
+      await createRoommate(context.api, context.unit, { lockAccess: [grant] });
+
+      const response = await requests[requestType](context, grant);
+
+      expect(response.body).toMatchObject({
+        statusCode: 409,
+        message: expect.stringMatching(/^pin:/),
+      });
+    },
+  );
 });

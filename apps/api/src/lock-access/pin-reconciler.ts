@@ -14,6 +14,7 @@ import { CredentialsService } from './credentials.service';
 import type { CredentialRow, PinSlotRow } from './lock-access.table';
 import {
   findCredentialWithoutSlot,
+  hasWriteAttemptsLeft,
   LAST_MANAGED_SLOT,
   listPinOperations,
   MAX_REJECTED_WRITES,
@@ -57,7 +58,7 @@ export class PinReconciler implements OnModuleInit {
   onModuleInit(): void {
     this.hubReports.on('pinSlot', (report) => this.handleSlotReport(report));
     this.hubReports.on('endpointChanged', (endpoint) => {
-      if (endpoint.profile.type === 'lock') this.reconcileLock(endpoint);
+      if (endpoint.profile.type === 'lock') this.verifyLock(endpoint);
     });
   }
 
@@ -65,6 +66,17 @@ export class PinReconciler implements OnModuleInit {
   reconcileAllLocks(): void {
     for (const address of this.slots.listUnreconciledLocks(this.clock.now()))
       this.reconcileLock(address);
+  }
+
+  /** Also reads the confirmed slots again, because a reset erases a lock's codes. */
+  verifyLock(address: EndpointAddress): void {
+    this.reconcileLock(address);
+    if (!this.isOnline(address)) return;
+
+    for (const { slot, isConfirmed, revokedAt } of this.slots.listSlots(address)) {
+      if (isConfirmed && revokedAt === null)
+        this.hubGateway.sendCommand(address, { type: 'read_pin_slot', slot });
+    }
   }
 
   /** Marks the slots of inactive credentials as revoked, then starts the next operation. */
@@ -85,10 +97,8 @@ export class PinReconciler implements OnModuleInit {
     if (operations.every(({ slot }) => progress.timedOutSlots.has(slot)))
       progress.timedOutSlots.clear();
     const nextOperation = operations.find(({ slot }) => !progress.timedOutSlots.has(slot));
-    const isOnline =
-      this.broker.isSubscribed && this.hubs.findEndpoint(address)?.connectivity === 'online';
 
-    if (!nextOperation || !isOnline) {
+    if (!nextOperation || !this.isOnline(address)) {
       this.completeOperation(address);
       this.progressByLock.delete(getLockKey(address));
     } else if (!progress.inFlight) {
@@ -106,13 +116,15 @@ export class PinReconciler implements OnModuleInit {
   private handleSlotReport(report: PinSlotReport): void {
     const inFlight = this.progressByLock.get(getLockKey(report))?.inFlight;
     const answeredType = inFlight?.slot === report.slot ? inFlight.type : undefined;
-    const isEmpty = report.status === 'available' || report.status === 'unsupported';
-    // A rejected deletion stays in flight, so that it is retried after the timeout.
-    if (answeredType === 'delete' && !isEmpty) return;
+    // A lock can answer the read before it applies the change, so a retry waits for the timeout.
+    if (answeredType === 'delete' && report.status !== 'available') return;
+    if (answeredType === 'write' && report.status !== 'enabled') return;
     if (answeredType) this.completeOperation(report);
 
+    const holdsRevokedPin =
+      report.status === 'enabled' && this.slots.reopenDeletion(report, report.slot);
     const row = this.slots.findSlot(report, report.slot);
-    if (answeredType === 'probe') this.handleProbeAnswer(report);
+    if (answeredType === 'probe' && !holdsRevokedPin) this.handleProbeAnswer(report);
     else if (row && answeredType === 'delete') this.handleSlotCleared(row);
     else if (row?.revokedAt === null) this.handleReservedSlotReport(row, report, answeredType);
     this.reconcileLock(report);
@@ -137,8 +149,8 @@ export class PinReconciler implements OnModuleInit {
   }
 
   private handleSlotCleared(row: PinSlotRow): void {
-    this.slots.deleteSlot(row);
-    // The deletion may have removed the cause of a rejection: a full lock or a duplicate PIN.
+    this.slots.updateSlot(row, { isCleared: true });
+    // The deletion may have removed the cause of a rejection, such as a full lock.
     for (const credential of this.listActiveCredentials(row)) {
       if (credential.rejectedWriteCount > 0)
         this.credentials.saveCredential({ ...credential, rejectedWriteCount: 0 });
@@ -156,14 +168,14 @@ export class PinReconciler implements OnModuleInit {
     const isConfirmed = report.status === 'enabled';
     if (isConfirmed !== row.isConfirmed) {
       this.slots.updateSlot(row, { isConfirmed });
-      this.credentials.emitChange(credential);
-    } else if (answeredType === 'verify' && report.status === 'available') {
-      this.writePin(report, credential);
-    } else if (answeredType && !isConfirmed) {
-      this.credentials.saveCredential({
+      this.credentials.saveCredential({ ...credential, rejectedWriteCount: 0 });
+    } else if (answeredType === 'verify') {
+      const rejectedCredential = this.credentials.saveCredential({
         ...credential,
         rejectedWriteCount: credential.rejectedWriteCount + 1,
       });
+      if (report.status === 'available' && hasWriteAttemptsLeft(rejectedCredential))
+        this.writePin(report, credential);
     }
   }
 
@@ -200,6 +212,10 @@ export class PinReconciler implements OnModuleInit {
     };
     this.progressByLock.set(key, progress);
     return progress;
+  }
+
+  private isOnline(address: EndpointAddress): boolean {
+    return this.broker.isSubscribed && this.hubs.findEndpoint(address)?.connectivity === 'online';
   }
 
   private listActiveCredentials(address: EndpointAddress): CredentialRow[] {

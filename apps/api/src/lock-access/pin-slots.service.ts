@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PinStatus } from '@casita/contracts';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../database/database';
 import { type DeviceRow, devices } from '../devices/devices.table';
 import type { EndpointAddress } from '../hub/hub.types';
@@ -12,6 +12,16 @@ import {
   pinSlots,
 } from './lock-access.table';
 import { hasWriteAttemptsLeft } from './pin-operations';
+
+const mayHoldPin = eq(pinSlots.isCleared, false);
+
+function matchSlot({ unitId, discoveryId }: EndpointAddress, slot: number): SQL | undefined {
+  return and(
+    eq(pinSlots.unitId, unitId),
+    eq(pinSlots.discoveryId, discoveryId),
+    eq(pinSlots.slot, slot),
+  );
+}
 
 export function supportsPinProgramming({ profile }: DeviceRow): boolean {
   return profile.type === 'lock' && profile.supportsPinProgramming;
@@ -29,6 +39,7 @@ export class PinSlotsService {
         and(
           eq(pinSlots.unitId, sql.placeholder('unitId')),
           eq(pinSlots.discoveryId, sql.placeholder('discoveryId')),
+          mayHoldPin,
         ),
       )
       .prepare();
@@ -46,7 +57,7 @@ export class PinSlotsService {
     return this.database.orm
       .select()
       .from(pinSlots)
-      .where(and(eq(pinSlots.unitId, unitId), isNotNull(pinSlots.revokedAt)))
+      .where(and(eq(pinSlots.unitId, unitId), isNotNull(pinSlots.revokedAt), mayHoldPin))
       .all();
   }
 
@@ -81,7 +92,7 @@ export class PinSlotsService {
       .select({ unitId: pinSlots.unitId, discoveryId: pinSlots.discoveryId })
       .from(pinSlots)
       .leftJoin(lockCredentials, and(isProgrammed, isActive))
-      .where(isNull(lockCredentials.id));
+      .where(and(isNull(lockCredentials.id), mayHoldPin));
     return locksWithMissingPin.union(locksWithExcessPin).all();
   }
 
@@ -91,6 +102,7 @@ export class PinSlotsService {
     credential: CredentialRow,
   ): void {
     const { id: credentialId, deviceId, residentId, guestName } = credential;
+    this.database.orm.delete(pinSlots).where(matchSlot({ unitId, discoveryId }, slot)).run();
     this.database.orm
       .insert(pinSlots)
       .values({
@@ -110,7 +122,13 @@ export class PinSlotsService {
     this.database.orm.update(pinSlots).set(changes).where(eq(pinSlots.id, row.id)).run();
   }
 
-  deleteSlot(row: PinSlotRow): void {
-    this.database.orm.delete(pinSlots).where(eq(pinSlots.id, row.id)).run();
+  /** Returns false unless `slot` was marked as cleared. */
+  reopenDeletion(address: EndpointAddress, slot: number): boolean {
+    const { changes } = this.database.orm
+      .update(pinSlots)
+      .set({ isCleared: false })
+      .where(and(matchSlot(address, slot), eq(pinSlots.isCleared, true)))
+      .run();
+    return changes > 0;
   }
 }

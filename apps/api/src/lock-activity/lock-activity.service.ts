@@ -27,6 +27,10 @@ const RETENTION_MS = 90 * DAY_MS;
 /** A lock reports one movement as an operation and as a state, in either order, within this time. */
 const SAME_MOVEMENT_WINDOW_MS = 10 * SECOND_MS;
 
+function isSameMovement(entry: LockActivityRow, action: LockAction, occurredAt: number): boolean {
+  return entry.action === action && occurredAt - entry.occurredAt <= SAME_MOVEMENT_WINDOW_MS;
+}
+
 @Injectable()
 export class LockActivityService implements OnModuleInit {
   constructor(
@@ -64,15 +68,23 @@ export class LockActivityService implements OnModuleInit {
     const lock = this.devices.findDeviceByAddress(report);
     if (!lock) return;
 
+    const { operation, hubTimestamp } = report;
+    const newestEntry = this.findNewestEntry(lock);
+    // After an outage, a hub resends the one report for which it has no acknowledgement.
+    const isResent =
+      hubTimestamp !== null &&
+      newestEntry?.hubTimestamp === hubTimestamp &&
+      newestEntry.action === operation.action;
+    if (isResent) return;
+
     const occurredAt = getOccurredAt(lock, report, this.clock.now());
-    const recentEntry = this.findSameMovement(lock, report.operation.action, occurredAt);
-    if (recentEntry?.isInferred) {
+    if (newestEntry?.isInferred && isSameMovement(newestEntry, operation.action, occurredAt)) {
       this.database.orm
         .delete(lockActivity)
-        .where(eq(lockActivity.sequence, recentEntry.sequence))
+        .where(eq(lockActivity.sequence, newestEntry.sequence))
         .run();
     }
-    this.insertEntry(lock, report.operation, { occurredAt, isInferred: false });
+    this.insertEntry(lock, operation, { occurredAt, hubTimestamp, isInferred: false });
   }
 
   /** Some locks report a new state without an operation. */
@@ -83,31 +95,29 @@ export class LockActivityService implements OnModuleInit {
       return;
 
     const action = lockState === 'locked' ? 'lock' : 'unlock';
-    if (this.findSameMovement(device, action, occurredAt)) return;
-    this.insertEntry(device, { action, trigger: 'unknown' }, { occurredAt, isInferred: true });
+    const newestEntry = this.findNewestEntry(device);
+    // A lock that restarts reports `unknown`, then the state that it had before.
+    const isRestoredState =
+      previousState === 'unknown' && action === (newestEntry?.action ?? 'lock');
+    if (isRestoredState || (newestEntry && isSameMovement(newestEntry, action, occurredAt))) return;
+
+    const fields = { occurredAt, hubTimestamp: null, isInferred: true };
+    this.insertEntry(device, { action, trigger: 'unknown' }, fields);
   }
 
-  private findSameMovement(
-    lock: DeviceRow,
-    action: LockAction,
-    occurredAt: number,
-  ): LockActivityRow | undefined {
-    const newestEntry = this.database.orm
+  private findNewestEntry(lock: DeviceRow): LockActivityRow | undefined {
+    return this.database.orm
       .select()
       .from(lockActivity)
       .where(eq(lockActivity.deviceId, lock.id))
       .orderBy(desc(lockActivity.sequence))
       .get();
-    const isSameMovement =
-      newestEntry?.action === action &&
-      occurredAt - newestEntry.occurredAt <= SAME_MOVEMENT_WINDOW_MS;
-    return isSameMovement ? newestEntry : undefined;
   }
 
   private insertEntry(
     lock: DeviceRow,
     operation: LockOperation,
-    fields: Pick<LockActivityRow, 'occurredAt' | 'isInferred'>,
+    fields: Pick<LockActivityRow, 'occurredAt' | 'hubTimestamp' | 'isInferred'>,
   ): void {
     const { action } = operation;
     const attribution = this.actors.attributeOperation(lock, operation, fields.occurredAt);

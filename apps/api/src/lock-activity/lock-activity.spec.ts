@@ -1,4 +1,4 @@
-import { COMMAND_TIMEOUT_MS, DAY_MS } from '@casita/contracts';
+import { COMMAND_TIMEOUT_MS, DAY_MS, MINUTE_MS, toIsoString } from '@casita/contracts';
 import { describe, expect, it } from 'vitest';
 import { createTestResident, startOccupiedUnit } from '../../test/test-resident';
 
@@ -186,5 +186,42 @@ describe('door activity', () => {
     await api.advanceTime(elapsedMs);
 
     expect(await fetchActivity(zigbeeLock)).toHaveLength(expectedCount);
+  });
+
+  it('ignores an operation that the hub resends', async () => {
+    const { api, resident, zigbeeLock, fetchActivity } = await startWithLocks();
+    const operation = {
+      action: 'unlock',
+      action_source_name: 'rf',
+      last_seen: toIsoString(api.clock.now()),
+    };
+    await resident.runCommand(zigbeeLock, 'set_lock', { locked: false });
+    await api.advanceTime(MINUTE_MS);
+
+    zigbeeLock.publishPayload(operation);
+
+    expect(await fetchActivity(zigbeeLock)).toMatchObject([{ source: 'app' }]);
+  });
+
+  it('ignores a lock that restarts', async () => {
+    const { hub, nukiLock, fetchActivity } = await startWithLocks();
+
+    for (const stateCode of ['253', '1'])
+      hub.publishReport(`nuki/${nukiLock.hardwareId}/state`, stateCode);
+
+    expect(await fetchActivity(nukiLock)).toEqual([]);
+  });
+
+  it('continues from the entry named by before', async () => {
+    const { resident, zigbeeLock, fetchActivity } = await startWithLocks();
+    zigbeeLock.operateManually('unlock');
+    zigbeeLock.operateManually('lock');
+    const [newestEntry, oldestEntry] = await fetchActivity(zigbeeLock);
+
+    const page = await resident.fetchJson(
+      `/lock/${zigbeeLock.id}/activity?before=${newestEntry.id}`,
+    );
+
+    expect(page).toEqual([oldestEntry]);
   });
 });

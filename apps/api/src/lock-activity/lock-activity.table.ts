@@ -21,6 +21,7 @@ export const lockActivity = sqliteTable(
     /** Derived from a state change alone. An operation report that follows replaces the row. */
     isInferred: integer({ mode: 'boolean' }).notNull(),
     occurredAt: integer().notNull(),
+    hubTimestamp: integer(),
   },
   (table) => [
     index('lock_activity_device').on(table.deviceId),

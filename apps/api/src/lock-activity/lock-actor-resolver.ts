@@ -12,7 +12,7 @@ import { PinSlotsService } from '../lock-access/pin-slots.service';
 import { residents } from '../residents/residents.table';
 import { type LockActivityRow, lockActivity } from './lock-activity.table';
 
-export type Attribution = Pick<LockActivityRow, 'source'> &
+type Attribution = Pick<LockActivityRow, 'source'> &
   Partial<Pick<LockActivityRow, 'actorName' | 'commandId' | 'notice'>>;
 
 /** Determines who operated a lock, and whether an unlock by that actor is worth a notification. */

@@ -9,7 +9,7 @@ export const LOW_TEMPERATURE_C = 7;
 const RECOVERED_TEMPERATURE_C = LOW_TEMPERATURE_C + 2;
 const RECOVERED_BATTERY_PCT = LOW_BATTERY_PCT + 10;
 
-export interface HealthCheck {
+interface HealthCheck {
   content: NotificationContent & { type: HealthIncident['type'] };
   target: PushTarget;
   hasProblem: boolean;

@@ -8,6 +8,10 @@ import { type HealthIncident, healthIncidents } from './notifications.table';
 import { PushOutbox } from './push-outbox';
 import { PushRecipients } from './push-recipients';
 
+function getCollapseKey({ type, unitId, hardwareId }: HealthIncident): string {
+  return `${type} ${unitId} ${hardwareId}`;
+}
+
 /** Stores open incidents, so that each notifies once, also across restarts. */
 @Injectable()
 export class HealthIncidentsService {
@@ -38,12 +42,14 @@ export class HealthIncidentsService {
       .all();
   }
 
-  /** Does nothing when the incident is already open. */
+  /** Does nothing when the incident is already open, or while the unit has no phone to notify. */
   openIncident(incident: HealthIncident, content: NotificationContent, target: PushTarget): void {
     if (this.statements.selectIncident.get(incident)) return;
+    if (this.recipients.listMovedIn(incident.unitId, this.clock.now()).length === 0) return;
+
     this.database.runTransaction(() => {
       this.database.orm.insert(healthIncidents).values(incident).run();
-      this.notifyUnit(incident.unitId, content, target);
+      this.notifyUnit(incident, content, target);
     });
   }
 
@@ -52,13 +58,22 @@ export class HealthIncidentsService {
     if (!this.statements.selectIncident.get(incident)) return;
     this.database.runTransaction(() => {
       this.statements.deleteIncident.run(incident);
-      if (recoveryContent) this.notifyUnit(incident.unitId, recoveryContent, {});
+      if (recoveryContent) this.notifyUnit(incident, recoveryContent, {});
+      else this.outbox.cancelNotification(getCollapseKey(incident));
     });
   }
 
-  private notifyUnit(unitId: string, content: NotificationContent, target: PushTarget): void {
+  /** Replaces any undelivered notification of `incident`, which would arrive out of order. */
+  private notifyUnit(
+    incident: HealthIncident,
+    content: NotificationContent,
+    target: PushTarget,
+  ): void {
     const now = this.clock.now();
-    this.outbox.enqueueNotification(this.recipients.listMovedIn(unitId, now), {
+    const collapseKey = getCollapseKey(incident);
+    this.outbox.cancelNotification(collapseKey);
+    this.outbox.enqueueNotification(this.recipients.listMovedIn(incident.unitId, now), {
+      collapseKey,
       content,
       target,
       occurredAt: now,

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@casita/contracts';
 import { describe, expect, it } from 'vitest';
-import { startUnitWithPush } from '../../test/test-resident';
+import { createTestResident, startUnitWithPush } from '../../test/test-resident';
 
 const startWithMonitoredDevices = () =>
   startUnitWithPush('smoke', 'contact', 'nukiLock', 'thermostat');
@@ -110,11 +110,40 @@ describe('health notifications', () => {
     [[16], 0],
     [[15, 17, 14], 1],
     [[15, 100, 14], 2],
-  ])('for the battery levels %j number %i', async (batteryLevels, expectedCount) => {
+  ])('for the battery levels %j produce %i pushes', async (batteryLevels, expectedCount) => {
     const { resident, nukiLock } = await startWithMonitoredDevices();
 
     for (const batteryPct of batteryLevels) nukiLock.setBatteryLevel(batteryPct);
 
     expect(await resident.listPushes()).toHaveLength(expectedCount);
+  });
+
+  it('tell a new resident about a detector that went offline during the vacancy', async () => {
+    const { api, unit, resident, smoke } = await startWithMonitoredDevices();
+    await resident.moveOut();
+    smoke.setOnline(false);
+    await api.waitForIdle();
+    const newResident = await createTestResident(api, unit);
+    await newResident.registerPushToken();
+
+    await api.advanceTime(HOUR_MS);
+
+    expect(await newResident.listPushTitles()).toEqual(['Sensor offline']);
+  });
+
+  it('do not deliver an outage after its recovery', async () => {
+    const context = await startWithMonitoredDevices();
+    const { api, hub, resident } = context;
+    const { behaviorByToken } = api.simulators.pushGateway;
+    behaviorByToken.set(resident.pushToken, 'unavailable');
+    await keepHubOffline(context, 15 * MINUTE_MS);
+    await hub.connectHub();
+    await api.waitForIdle();
+    await api.advanceTime(MINUTE_MS);
+    behaviorByToken.clear();
+
+    await api.advanceTime(HOUR_MS);
+
+    expect(await resident.listPushTitles()).toEqual(['Your home is back online']);
   });
 });

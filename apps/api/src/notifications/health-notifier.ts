@@ -16,6 +16,7 @@ const HUB_OFFLINE_THRESHOLD_MS = 15 * MINUTE_MS;
 /** After the API subscribes, the time that hubs get to reconnect and the backlog to arrive. */
 const BROKER_SETTLING_MS = 2 * MINUTE_MS;
 const HUB_CHECK_INTERVAL_MS = 10 * SECOND_MS;
+const DEVICE_CHECK_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** Tells residents when a hub or device can no longer protect them. */
 @Injectable()
@@ -29,7 +30,9 @@ export class HealthNotifier implements OnApplicationBootstrap {
   ) {}
 
   onApplicationBootstrap(): void {
-    this.database.runTransaction(() => this.checkStoredDevices());
+    const checkDevices = (): void => this.database.runTransaction(() => this.checkStoredDevices());
+    checkDevices();
+    this.clock.setInterval(checkDevices, DEVICE_CHECK_INTERVAL_MS);
     this.clock.setInterval(
       () => this.database.runTransaction(() => this.checkHubs()),
       HUB_CHECK_INTERVAL_MS,
@@ -45,7 +48,7 @@ export class HealthNotifier implements OnApplicationBootstrap {
     }
   }
 
-  /** Covers a change that was committed just before a crash. The filter skips healthy devices. */
+  /** Covers a problem that began in a vacant unit or just before a crash. Skips healthy devices. */
   private checkStoredDevices(): void {
     const { orm } = this.database;
     const candidates = orm

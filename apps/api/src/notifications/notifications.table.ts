@@ -41,7 +41,7 @@ export const notificationCursors = sqliteTable('notification_cursors', {
   lastSequence: integer().notNull(),
 });
 
-export const sensorNotices = sqliteTable('sensor_notices', {
+export const sensorNotifications = sqliteTable('sensor_notifications', {
   deviceId: text().primaryKey(),
   /** When the last event that notified occurred. */
   occurredAt: integer().notNull(),
@@ -51,7 +51,7 @@ export const alertReminders = sqliteTable('alert_reminders', {
   deviceId: text().primaryKey(),
   eventId: text().notNull(),
   nextReminderAt: integer().notNull(),
-  lastReminderAt: integer().notNull(),
+  remindUntil: integer().notNull(),
 });
 
 /** Health problems that residents have been told about and that have not ended. */

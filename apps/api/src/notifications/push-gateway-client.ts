@@ -20,14 +20,13 @@ const gatewayResponseSchema = z.object({
   logs: z.array(z.object({ type: z.string().optional(), error: z.string().default('') })).nullish(),
 });
 
-export interface PushMessage extends PushText {
+interface PushMessage extends PushText {
   id: string;
   target: PushTarget;
   isAlarm: boolean;
 }
 
-export type PushResult =
-  { status: 'delivered' | 'unregistered' } | { status: 'failed'; reason: string };
+type PushResult = { status: 'delivered' | 'unregistered' } | { status: 'failed'; reason: string };
 
 function createIosFields(
   { isAlarm }: PushMessage,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@casita/contracts';
+import { MINUTE_MS, toIsoString } from '@casita/contracts';
 import { describe, expect, it } from 'vitest';
 import { createTestResident, startUnitWithPush } from '../../test/test-resident';
 
@@ -31,7 +31,7 @@ describe('sensor notifications', () => {
     ['flood', 0],
     ['smoke', 1],
     ['co', 1],
-  ])('with %s toggled off number %i', async (kind, expectedCount) => {
+  ])('with %s toggled off produce %i pushes', async (kind, expectedCount) => {
     const context = await startUnitWithPush(kind);
     await context.resident.http
       .put('/me/prefs')
@@ -48,7 +48,7 @@ describe('sensor notifications', () => {
     ['flood', MINUTE_MS, 1],
     ['smoke', 1000, 2],
     ['co', 1000, 2],
-  ])('for two %s alerts %i ms apart number %i', async (kind, elapsedMs, expectedCount) => {
+  ])('for two %s alerts %i ms apart produce %i pushes', async (kind, elapsedMs, expectedCount) => {
     const context = await startUnitWithPush(kind);
     context[kind].reportValues(sensors[kind].alert);
     context[kind].reportValues(sensors[kind].normal);
@@ -108,6 +108,28 @@ describe('sensor notifications', () => {
     smoke.reportValues({ smoke: true });
 
     expect(await resident.listPushes()).toMatchObject([{ message: expectedMessage }]);
+  });
+
+  it("reach a new resident when the hub's clock dates an alarm before move-in", async () => {
+    const { api, unit, smoke } = await startUnitWithPush('smoke');
+    const hubTime = toIsoString(api.clock.now() + 1);
+    await api.advanceTime(MINUTE_MS);
+    const newResident = await createTestResident(api, unit);
+    await newResident.registerPushToken();
+
+    smoke.publishPayload({ smoke: true, last_seen: hubTime });
+
+    expect(await newResident.listPushTitles()).toEqual(['Smoke detected']);
+  });
+
+  it('label a self-test, also one from before the assignment', async () => {
+    const { api, unit, resident, smoke } = await startUnitWithPush();
+    smoke.reportValues({ smoke: true, test: true });
+    await api.waitForIdle();
+
+    await unit.assignDevice(smoke);
+
+    expect(await resident.listPushTitles()).toEqual(['Smoke detected (detector test)']);
   });
 });
 

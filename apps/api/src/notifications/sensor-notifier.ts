@@ -11,7 +11,7 @@ import { DUPLICATE_WINDOW_MS } from '../sensors/sensor-event-recorder';
 import { SensorEventChangedEvent } from '../sensors/sensors.events';
 import { SensorsService } from '../sensors/sensors.service';
 import { type SensorEventRow, sensorEvents } from '../sensors/sensors.table';
-import { alertReminders, sensorNotices } from './notifications.table';
+import { alertReminders, sensorNotifications } from './notifications.table';
 import { PushOutbox } from './push-outbox';
 import { PushRecipients } from './push-recipients';
 import { TableConsumer } from './table-consumer';
@@ -46,17 +46,17 @@ export class SensorNotifier implements OnApplicationBootstrap {
   ) {
     const { orm } = database;
     const deviceId = sql.placeholder('deviceId');
-    const occurredAt = bindColumn(sensorNotices.occurredAt);
+    const occurredAt = bindColumn(sensorNotifications.occurredAt);
     this.statements = {
-      selectNotice: orm
+      selectLastNotification: orm
         .select()
-        .from(sensorNotices)
-        .where(eq(sensorNotices.deviceId, deviceId))
+        .from(sensorNotifications)
+        .where(eq(sensorNotifications.deviceId, deviceId))
         .prepare(),
-      saveNotice: orm
-        .insert(sensorNotices)
+      saveLastNotification: orm
+        .insert(sensorNotifications)
         .values({ deviceId, occurredAt })
-        .onConflictDoUpdate({ target: sensorNotices.deviceId, set: { occurredAt } })
+        .onConflictDoUpdate({ target: sensorNotifications.deviceId, set: { occurredAt } })
         .prepare(),
       insertReminder: orm
         .insert(alertReminders)
@@ -64,7 +64,7 @@ export class SensorNotifier implements OnApplicationBootstrap {
           deviceId,
           eventId: sql.placeholder('eventId'),
           nextReminderAt: sql.placeholder('nextReminderAt'),
-          lastReminderAt: sql.placeholder('lastReminderAt'),
+          remindUntil: sql.placeholder('remindUntil'),
         })
         .prepare(),
       deleteReminder: orm
@@ -100,11 +100,11 @@ export class SensorNotifier implements OnApplicationBootstrap {
         deviceId: event.deviceId,
         eventId: event.id,
         nextReminderAt: now + REMINDER_INTERVAL_MS,
-        lastReminderAt: now + REMINDER_DURATION_MS,
+        remindUntil: now + REMINDER_DURATION_MS,
       });
     }
     if (isAlertValue(event.value) && !this.isMerged(event)) {
-      this.statements.saveNotice.run(event);
+      this.statements.saveLastNotification.run(event);
       this.notifyResidents(event, { isReminder: false });
     }
   }
@@ -112,10 +112,10 @@ export class SensorNotifier implements OnApplicationBootstrap {
   private isMerged(event: SensorEventRow): boolean {
     if (event.kind === 'smoke' || event.kind === 'co') return false;
 
-    const lastNotice = this.statements.selectNotice.get(event);
+    const lastNotification = this.statements.selectLastNotification.get(event);
     return (
-      lastNotice !== undefined &&
-      Math.abs(event.occurredAt - lastNotice.occurredAt) <= DUPLICATE_WINDOW_MS
+      lastNotification !== undefined &&
+      Math.abs(event.occurredAt - lastNotification.occurredAt) <= DUPLICATE_WINDOW_MS
     );
   }
 
@@ -131,7 +131,7 @@ export class SensorNotifier implements OnApplicationBootstrap {
       const isActive = this.devices.findDevice(reminder.deviceId)?.reading.isAlert === true;
       // Reminders that fell due while the API was stopped are skipped rather than sent together.
       const dueAt = now - ((now - reminder.nextReminderAt) % REMINDER_INTERVAL_MS);
-      if (event?.acknowledgedAt !== null || !isActive || dueAt > reminder.lastReminderAt) {
+      if (event?.acknowledgedAt !== null || !isActive || dueAt > reminder.remindUntil) {
         this.stopReminders(reminder.deviceId);
         continue;
       }
@@ -152,11 +152,11 @@ export class SensorNotifier implements OnApplicationBootstrap {
   private notifyResidents(event: SensorEventRow, { isReminder }: { isReminder: boolean }): void {
     const { kind, deviceName, isTest, occurredAt } = event;
     const recipients = this.recipients
-      .listMovedIn(event.unitId, occurredAt)
+      .listMovedIn(event.unitId, event.moveInCutoffAt)
       .filter(({ resident }) => !isMuted(event, resident));
     this.outbox.enqueueNotification(recipients, {
       content: { type: 'sensor_alert', kind, deviceName, isTest, isReminder },
-      target: { eventId: event.id },
+      target: { eventId: event.id, ...(kind === 'contact' && { isContactEvent: true }) },
       occurredAt,
       collapseKey: isReminder ? getReminderKey(event.deviceId) : undefined,
     });

@@ -107,4 +107,14 @@ describe('attaching photos', () => {
       .poll(() => readdirSync(photoDirectory).map((id) => `/photos/${id}`))
       .toEqual([attachedUrl]);
   });
+
+  it('lets the platform read the photo', async () => {
+    const { api, resident } = await startOccupiedUnit();
+    const photoUrl = await resident.uploadPhoto();
+    await resident.postTicket({ photoUrls: [photoUrl] }).expect(201);
+
+    const response = await api.platform.get(`/platform${photoUrl}`).expect(200);
+
+    expect((await sharp(response.body).metadata()).format).toBe('jpeg');
+  });
 });

@@ -91,4 +91,16 @@ describe('the realtime socket', () => {
 
     await expect.poll(() => subscriptions.listByUnit(unit.id)).toEqual([]);
   });
+
+  it.each([
+    ['lock_access', ({ resident, zigbeeLock }) => resident.grantAccess(zigbeeLock)],
+    ['lock_activity', ({ zigbeeLock }) => zigbeeLock.operateManually('unlock')],
+  ])('invalidates %s when it changes', async (resource, changeResource) => {
+    const context = await startOccupiedUnit('zigbeeLock');
+    const socket = await context.resident.subscribeSocket();
+
+    await changeResource(context);
+
+    expect((await socket.waitForMessage('invalidate')).resource).toBe(resource);
+  });
 });

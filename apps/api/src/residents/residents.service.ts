@@ -83,10 +83,12 @@ export class ResidentsService {
     return tenancies.findLast(({ moveInAt }) => moveInAt <= this.clock.now()) ?? tenancies[0];
   }
 
+  findUnitResident(unitId: string, email: string): ResidentRow | undefined {
+    return this.listResidents(unitId).find((resident) => resident.email === email);
+  }
+
   getOrCreateResident(resident: NewResident): ResidentRow {
-    const existing = this.listResidents(resident.unitId).find(
-      ({ email }) => email === resident.email,
-    );
+    const existing = this.findUnitResident(resident.unitId, resident.email);
     if (existing) return existing;
 
     return this.database.orm

@@ -2,6 +2,7 @@ import { isHazardValue, MINUTE_MS, SENSOR_VALUES, type SensorValue } from '@casi
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { desc, eq, sql } from 'drizzle-orm';
 import { v7 as createTimeOrderedId } from 'uuid';
+import { AppClock } from '../common/app-clock';
 import { DomainEvents } from '../common/domain-events';
 import { Database } from '../database/database';
 import { type AppliedReport, DeviceReports } from '../devices/device-reports';
@@ -18,6 +19,7 @@ export class SensorEventRecorder implements OnModuleInit {
 
   constructor(
     { orm }: Database,
+    private readonly clock: AppClock,
     private readonly events: DomainEvents,
     private readonly deviceReports: DeviceReports,
   ) {
@@ -40,7 +42,7 @@ export class SensorEventRecorder implements OnModuleInit {
           value: sql.placeholder('value'),
           isTest: sql.placeholder('isTest'),
           occurredAt: sql.placeholder('occurredAt'),
-          hubTimestamp: sql.placeholder('hubTimestamp'),
+          moveInCutoffAt: sql.placeholder('moveInCutoffAt'),
         })
         .prepare(),
     };
@@ -66,9 +68,10 @@ export class SensorEventRecorder implements OnModuleInit {
       deviceName: device.name,
       kind,
       value,
-      isTest: report.isTest,
+      isTest: report.reading.isTest === true,
       occurredAt,
-      hubTimestamp: report.hubTimestamp,
+      // A hub clock that runs late must not hide an alarm from a new resident.
+      moveInCutoffAt: kind === 'contact' ? occurredAt : this.clock.now(),
       acknowledgedAt: null,
     };
     this.statements.insertEvent.run(row);
@@ -85,10 +88,11 @@ export class SensorEventRecorder implements OnModuleInit {
 
     // Some detectors never report clear, so a repeated alarm can be a new incident.
     const lastEvent = this.statements.selectNewestFirst.get({ deviceId: previousDevice.id });
-    if (!lastEvent || (lastEvent.isTest && !report.isTest)) return true;
+    if (!lastEvent || (lastEvent.isTest && !report.reading.isTest)) return true;
 
     // After an outage, a hub resends the one report for which it has no acknowledgement.
-    const isResent = report.hubTimestamp !== null && report.hubTimestamp === lastEvent.hubTimestamp;
+    const isResent =
+      report.hubTimestamp !== null && report.hubTimestamp === previousDevice.hubTimestamp;
     return !isResent && occurredAt - lastEvent.occurredAt > DUPLICATE_WINDOW_MS;
   }
 }

@@ -6,7 +6,7 @@ import {
   toIsoString,
 } from '@casita/contracts';
 import { Injectable } from '@nestjs/common';
-import { and, asc, desc, eq, gt, gte, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, gte, sql } from 'drizzle-orm';
 import { requireFound } from '../common/api-error';
 import { AppClock } from '../common/app-clock';
 import { DomainEvents } from '../common/domain-events';
@@ -51,11 +51,12 @@ export class SensorsService {
       .where(
         and(
           eq(sensorEvents.unitId, sql.placeholder('unitId')),
-          gte(sensorEvents.occurredAt, sql.placeholder('moveInAt')),
+          gte(sensorEvents.moveInCutoffAt, sql.placeholder('moveInAt')),
           isOpenHazardAlert,
         ),
       )
-      .orderBy(desc(sensorEvents.sequence))
+      // Each sensor's newest alert ranks first, so the limit never drops a whole sensor.
+      .orderBy(sql`row_number() over (partition by device_id order by sequence desc)`)
       .limit(MAX_PAGE_SIZE)
       .prepare();
   }
@@ -64,18 +65,21 @@ export class SensorsService {
     const sensor = this.devices.getVisibleDevice(session, deviceId, 'sensor');
     const isVisible = and(
       eq(sensorEvents.deviceId, sensor.id),
-      gte(sensorEvents.occurredAt, session.moveInAt),
+      gte(sensorEvents.moveInCutoffAt, session.moveInAt),
     );
     return selectPage(this.database.orm, sensorEvents, isVisible, query).map(toSensorEvent);
   }
 
   listOpenAlerts({ unitId, moveInAt }: ActiveSession): SensorEvent[] {
-    return this.selectOpenAlertsStatement.all({ unitId, moveInAt }).map(toSensorEvent);
+    return this.selectOpenAlertsStatement
+      .all({ unitId, moveInAt })
+      .sort((left, right) => right.sequence - left.sequence)
+      .map(toSensorEvent);
   }
 
   getEvent(session: ActiveSession, eventId: string): SensorEvent {
     const row = this.findEvent(eventId);
-    const isVisible = row?.unitId === session.unitId && row.occurredAt >= session.moveInAt;
+    const isVisible = row?.unitId === session.unitId && row.moveInCutoffAt >= session.moveInAt;
     return toSensorEvent(requireFound(isVisible ? row : undefined, 'event', eventId));
   }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '@casita/contracts';
+import { DAY_MS, HOUR_MS, MAX_PAGE_SIZE, MINUTE_MS, toIsoString } from '@casita/contracts';
 import { createSensorDefinition } from '@casita/simulators';
 import { describe, expect, it } from 'vitest';
 import { createTestResident, startOccupiedUnit } from '../../test/test-resident';
@@ -116,6 +116,19 @@ describe('sensor history', () => {
     const distinctIds = new Set([...firstPage, ...secondPage].map(({ id }) => id));
     expect([firstPage.length, secondPage.length, distinctIds.size]).toEqual([50, 20, 70]);
   });
+
+  it('merges a resent copy of a report that was itself merged', async () => {
+    const { api, resident, smoke } = await startWithSmokeAlarm();
+    await api.advanceTime(MINUTE_MS / 2);
+    const repeatedAlarm = { smoke: true, last_seen: toIsoString(api.clock.now()) };
+    smoke.publishPayload(repeatedAlarm);
+    await api.waitForIdle();
+    await api.advanceTime(HOUR_MS);
+
+    smoke.publishPayload(repeatedAlarm);
+
+    expect(await resident.fetchEventValues(smoke)).toEqual(['alarm']);
+  });
 });
 
 describe('the time of a sensor event', () => {
@@ -212,6 +225,17 @@ describe('alerts', () => {
       history: await newResident.fetchEventValues(smoke),
       eventStatus: (await newResident.http.get(`/events/${event.id}`)).status,
     }).toEqual({ alerts: [], history: [], eventStatus: 404 });
+  });
+
+  it('include a smoke alarm that is older than a full page of leaks', async () => {
+    const { api, resident, smoke, flood } = await startOccupiedUnit('smoke', 'flood');
+    smoke.reportValues({ smoke: true });
+
+    for (let index = 0; index < 2 * MAX_PAGE_SIZE; index += 1)
+      flood.reportValues({ water_leak: index % 2 === 0 });
+
+    await api.waitForIdle();
+    expect((await resident.fetchJson('/alerts')).at(-1).kind).toBe('smoke');
   });
 });
 

@@ -19,7 +19,8 @@ export const sensorEvents = sqliteTable(
     value: text().$type<SensorValue>().notNull(),
     isTest: integer({ mode: 'boolean' }).notNull(),
     occurredAt: integer().notNull(),
-    hubTimestamp: integer(),
+    /** The event is hidden from residents whose `moveInAt` is later. */
+    moveInCutoffAt: integer().notNull(),
     acknowledgedAt: integer(),
   },
   (table) => [

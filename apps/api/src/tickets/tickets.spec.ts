@@ -121,6 +121,15 @@ describe('ticket messages', () => {
 
     expect((await socket.waitForMessage('error')).code).toBe('ticket_closed');
   });
+
+  it('continue from the message named by before', async () => {
+    const { resident, ticket, postReply } = await startWithTicket();
+    const { body: reply } = await postReply('On our way');
+
+    const page = await resident.fetchJson(`/tickets/${ticket.id}/messages?before=${reply.id}`);
+
+    expect(page).toMatchObject([{ body: 'It lags.' }]);
+  });
 });
 
 describe("an agent's reply", () => {

@@ -59,6 +59,9 @@ export class UnitManagementService {
     request: LockGrantRequest,
   ): LockGrantSummary {
     const resident = this.residents.getResident(residentId);
+    const lock = this.lockAccess.getGrantableLock(resident.unitId, deviceId, request);
+    this.lockAccess.assertPinIsUnshared(lock, request.pin, resident.id);
+    this.invitations.assertPinIsUnreserved(lock, request.pin, resident.email);
     return this.database.runTransaction(() => {
       this.invitations.removePendingGrants(resident, deviceId);
       return this.lockAccess.grantAccess(resident, deviceId, request);

@@ -15,7 +15,7 @@ export interface HubOptions {
   unitId: string;
   brokerUrl: string;
   clock: Clock;
-  /** `brokerUrl` is a hub's own Mosquitto, whose bridge adds the prefixes and the connection notice. */
+  /** `brokerUrl` is a hub's own Mosquitto, whose bridge adds the prefixes and `hub/connected`. */
   hasRealBridge?: boolean;
 }
 
@@ -74,8 +74,8 @@ export class HubSimulator implements LocalBroker {
   async connectHub(): Promise<void> {
     if (this.client) return;
 
-    const noticeTopic = `${this.reportPrefix}hub/connected`;
-    const will = { topic: noticeTopic, payload: '0', qos: 1, retain: true } as const;
+    const connectedTopic = `${this.reportPrefix}hub/connected`;
+    const will = { topic: connectedTopic, payload: '0', qos: 1, retain: true } as const;
     const client = await connectAsync(
       this.options.brokerUrl,
       this.options.hasRealBridge ? {} : { will },
@@ -87,7 +87,7 @@ export class HubSimulator implements LocalBroker {
     const commandFilters = ['zigbee2mqtt/+/set', 'zigbee2mqtt/+/get', 'nuki/+/lockAction'];
     await client.subscribeAsync(commandFilters.map((filter) => this.commandPrefix + filter));
     if (!this.options.hasRealBridge)
-      await client.publishAsync(noticeTopic, '1', { qos: 1, retain: true });
+      await client.publishAsync(connectedTopic, '1', { qos: 1, retain: true });
     this.client = client;
 
     if (!this.hasStarted) {

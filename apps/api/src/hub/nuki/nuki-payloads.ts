@@ -6,7 +6,7 @@ const UNLOCK_ACTIONS = [1, 3, 4, 5];
 const LOCK_ACTIONS = [2, 6];
 const Trigger = { bluetooth: 0, manual: 1, button: 2, autoUnlock: 3, autoLock: 6, mqtt: 172 };
 
-export type NukiReport =
+type NukiReport =
   | { type: 'availability'; isAvailable: boolean }
   | { type: 'reading'; reading: DeviceReading }
   | { type: 'commandResult'; outcome: CommandResultReport['outcome'] }

@@ -47,29 +47,33 @@ export class NukiAdapter implements ProtocolAdapter {
     const report = parseNukiReport(topicName, message.payload);
     if (!report) return;
 
-    this.hubs.recordActivity(message);
-    const node = this.getOrCreateNode(message.unitId, nukiId);
+    const storedNode = this.getOrCreateNode(message.unitId, nukiId);
+    const isState = topicName === 'state';
+    // On each reconnection, the bridge resends retained topics without the retain flag.
+    const isReplay = message.isRetained || (isState && message.payload === storedNode.statePayload);
+    const node = isState
+      ? this.nodes.updateNode(storedNode, { statePayload: message.payload })
+      : storedNode;
     const address = getEndpointAddress(node, LOCK_ENDPOINT);
     switch (report.type) {
       case 'availability':
         this.hubs.setNodeAvailability(node, report.isAvailable);
         return;
       case 'reading':
-        if (!message.isRetained) this.completeOperation(node, report.reading);
+        if (!isReplay) this.completeOperation(node, report.reading);
         this.reports.emit('reading', {
           ...address,
           reading: report.reading,
-          isReplay: message.isRetained,
-          isTest: false,
+          isReplay,
           ...NO_TIMESTAMP,
         });
         return;
       case 'commandResult':
-        if (message.isRetained) return;
+        if (isReplay) return;
         this.reports.emit('commandResult', { ...address, outcome: report.outcome });
         return;
       case 'operation':
-        if (message.isRetained) return;
+        if (isReplay) return;
         this.nodes.updateNode(node, {
           announcedOperation: { operation: report.operation, announcedAt: this.clock.now() },
         });

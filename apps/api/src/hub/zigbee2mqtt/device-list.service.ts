@@ -33,14 +33,15 @@ export class DeviceListService {
     );
 
     for (const { ieee_address: hardwareId, friendly_name, definition, disabled } of entries) {
-      if (disabled || !definition) continue;
+      if (!definition) continue;
 
-      const endpoints = discoverEndpoints(definition);
+      // A disabled device keeps its node, so that it keeps its availability.
+      const endpoints = disabled ? [] : discoverEndpoints(definition);
       const fields = {
         topicName: friendly_name,
         model: definition.model,
         endpoints,
-        isUnsupportedDetector: isUnsupportedDetector(definition, endpoints),
+        isUnsupportedDetector: !disabled && isUnsupportedDetector(definition, endpoints),
       };
       const storedNode = unlistedNodes.get(hardwareId);
       unlistedNodes.delete(hardwareId);

@@ -29,7 +29,7 @@ function discoverSensor(expose: Expose): NodeEndpoint[] {
     const isAlert = bindBinaryFeature(expose);
     return [{ key, profile: { type: 'sensor', sensorKind: hazardKind }, bindings: { isAlert } }];
   }
-  // A gate reports its two end positions as "closed" and "open"; only the first means shut.
+  // A gate reports its two end positions as "closed" and "open"; only the first means closed.
   if (expose.name !== 'contact' || expose.property === 'open') return [];
 
   // A true contact means closed on every model, whatever its value_on declares.

@@ -72,7 +72,7 @@ function parseField(
   }
 }
 
-export interface ParsedReading {
+interface ParsedReading {
   reading: DeviceReading;
   invalidProperties: string[];
 }
@@ -92,5 +92,6 @@ export function parseReading(
     if (parsedField) Object.assign(reading, parsedField);
     else invalidProperties.push(binding.property);
   }
+  if (reading.isAlert !== undefined) reading.isTest = payload.test === true;
   return { reading, invalidProperties };
 }

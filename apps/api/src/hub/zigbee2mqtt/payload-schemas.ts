@@ -23,13 +23,22 @@ const featureSchema = z.object({
 });
 export type Feature = z.infer<typeof featureSchema>;
 
-const exposeSchema = featureSchema.extend({ features: z.array(featureSchema).default([]) });
+/** Omits invalid items, so that one unreadable setting does not disable a detector. */
+function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(itemSchema.nullable().catch(null))
+    .transform((items) => items.filter((item) => item !== null));
+}
+
+const exposeSchema = featureSchema.extend({
+  features: createLenientArraySchema(featureSchema).default([]),
+});
 export type Expose = z.infer<typeof exposeSchema>;
 
 const definitionSchema = z.object({
   model: z.string().max(128),
   description: z.string().default(''),
-  exposes: z.array(exposeSchema),
+  exposes: createLenientArraySchema(exposeSchema),
 });
 export type DeviceDefinition = z.infer<typeof definitionSchema>;
 

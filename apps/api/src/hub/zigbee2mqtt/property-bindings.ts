@@ -1,6 +1,6 @@
 import type { ReadingField } from '../hub.types';
 
-export type BinaryValue = string | number | boolean;
+type BinaryValue = string | number | boolean;
 
 /** Where a `DeviceReading` field is in a Zigbee2MQTT payload, as read from `exposes`. */
 export interface PropertyBinding {

@@ -163,7 +163,7 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
       );
     }
 
-    const { mayBeQueued } = this.hubs.recordActivity(message);
+    const mayBeQueued = this.hubs.isInBacklogWindow(message);
     const hubTimestamp = parseLastSeen(payload);
     const lock = node.endpoints.find(({ profile }) => profile.type === 'lock');
     if (lock && !message.isRetained) {
@@ -173,7 +173,7 @@ export class Zigbee2MqttAdapter implements ProtocolAdapter {
       this.reports.emit('reading', {
         reading,
         isReplay: message.isRetained,
-        isTest: payload.test === true,
+
         hubTimestamp,
         mayBeQueued,
         ...getEndpointAddress(node, endpoint),
