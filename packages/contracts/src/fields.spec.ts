@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { signInCodeSchema } from './auth';
-import { createSingleLineSchema, emailSchema } from './fields';
+import { createSingleLineSchema, emailSchema, timestampSchema } from './fields';
 import { invitationCodeSchema } from './invitations';
 import { lockGrantRequestSchema } from './platform';
 import { messageBodySchema } from './tickets';
@@ -51,5 +51,18 @@ describe('lockGrantRequestSchema', () => {
     const { error } = lockGrantRequestSchema.safeParse({ ...grant, [field]: value });
 
     expect(error.issues[0].path).toEqual([field]);
+  });
+});
+
+describe('timestampSchema', () => {
+  it.each(['2027-01-01 00:00:00-08:00', '2027-01-01T00:00:00-0800', ' 2027-01-01T08:00:00Z '])(
+    'reads %j as 08:00 UTC',
+    (text) => {
+      expect(Date.parse(timestampSchema.parse(text))).toBe(Date.UTC(2027, 0, 1, 8));
+    },
+  );
+
+  it('rejects a time without an offset', () => {
+    expect(timestampSchema.safeParse('2027-01-01T00:00:00').success).toBe(false);
   });
 });

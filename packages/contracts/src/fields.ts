@@ -6,7 +6,16 @@ export const idSchema = z
   .string()
   .regex(/^[A-Za-z0-9_-]{1,64}$/, 'must be 1 to 64 characters of A-Z, a-z, 0-9, _ and -');
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+/** Also accepts a space before the time and an offset without a colon, as many languages print them. */
+export const timestampSchema = z
+  .string()
+  .overwrite((text) =>
+    text
+      .trim()
+      .replace(' ', 'T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true }));
 
 export const emailSchema = z
   .string()
