@@ -27,20 +27,20 @@ test('the printed invitation leads to a confirmed dimmer level', async ({
   const app = new AppPage(page, devServer);
   await app.signIn(devServer.findLogin('Every device type'));
   await app.pressButton(/^Living room/);
-  const slider = page.getByRole('slider');
+  const slider = page.getByRole('slider').getByRole('slider', { includeHidden: true });
   await slider.hover();
   const { x, y, width, height } = await slider.boundingBox();
 
   await page.mouse.move(x + 5, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width * 0.6, y + height / 2, { steps: 10 });
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
   await page.mouse.up();
 
   await expect(app.findText('Set')).toBeVisible();
-  await expect(app.findText('On · 60%')).toBeVisible();
+  await expect(app.findText('On · 50%')).toBeVisible();
   const consolePage = await openConsole(context, devServer);
   await expect(consolePage.getByRole('group', { name: 'Living room' })).toContainText(
-    'brightness: 152',
+    'brightness: 127',
   );
 });
 
