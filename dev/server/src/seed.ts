@@ -18,7 +18,7 @@ export function generatePin(): string {
   return String(randomInt(100_000, 1_000_000));
 }
 
-export function listAssignedLocks({ devices }: SampleUnit): SimulatedDevice[] {
+function listAssignedLocks({ devices }: SampleUnit): SimulatedDevice[] {
   return [devices.nukiLock, devices.zigbeeLock].filter(({ id }) => id !== '');
 }
 

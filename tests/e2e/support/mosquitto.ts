@@ -6,7 +6,7 @@ import { findFreePort, LOOPBACK_HOST } from '@casita/simulators';
 import { generate as generateCertificate } from 'selfsigned';
 import { REPOSITORY_DIRECTORY, ServerProcess } from './server-process';
 
-export const MQTT_PASSWORD = 'test-password';
+const MQTT_PASSWORD = 'test-password';
 const API_USERNAME = 'casita.api';
 
 export function createMqttUrl(username: string, port: number, scheme = 'mqtt') {

@@ -23,7 +23,7 @@ export interface PushService {
   onOpen(callback: (target: PushTarget) => void): Unsubscribe;
 }
 
-export type BiometricResult = 'success' | 'cancelled' | 'failed' | 'no_passcode';
+type BiometricResult = 'success' | 'cancelled' | 'failed' | 'no_passcode';
 
 export interface BiometricService {
   /** Asks for biometrics, or for the passcode where there are none. */

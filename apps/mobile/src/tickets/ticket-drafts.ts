@@ -11,7 +11,7 @@ const newTicketDraftSchema = z.object({
   description: z.string(),
   photoKeys: z.array(z.string()),
 });
-export type NewTicketDraft = z.infer<typeof newTicketDraftSchema>;
+type NewTicketDraft = z.infer<typeof newTicketDraftSchema>;
 
 const replyDraftSchema = z.object({ body: z.string(), photoKeys: z.array(z.string()) });
 export type ReplyDraft = z.infer<typeof replyDraftSchema>;

@@ -7,12 +7,12 @@ import { fetchDevices } from '../snapshot';
 import { useConnectionStatus } from './connection';
 import { type Resource, useResource } from './resource';
 
-export interface DeviceReference {
+interface DeviceReference {
   id: string;
   type: DeviceType;
 }
 
-export interface DeviceCommand {
+interface DeviceCommand {
   phase: CommandProgress['phase'] | undefined;
   /** The values to show in place of the reported ones. Undefined unless `phase` is `pending`. */
   pendingChange: DeviceChange | undefined;
