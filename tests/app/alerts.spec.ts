@@ -51,6 +51,17 @@ describe('acceptance check 9: smoke alert', () => {
   });
 });
 
+describe('an alarm while Home is open', () => {
+  it('has a banner and no toast', async () => {
+    await startSignedIn(['smoke']);
+
+    await raiseSmokeAlarm();
+
+    await screen.findByRole('button', { name: /^Smoke detected/ });
+    expect(screen.queryByText('Smoke detected · Hallway')).toBeNull();
+  });
+});
+
 describe('an alarm while another screen is open', () => {
   it('is shown without a push', async () => {
     const { phone } = await startSignedIn(['smoke']);
