@@ -6,12 +6,13 @@ import { ResidentsModule } from '../residents/residents.module';
 import { UnitsModule } from '../units/units.module';
 import { InvitationsController } from './invitations.controller';
 import { InvitationsService } from './invitations.service';
+import { PendingInvitationsService } from './pending-invitations.service';
 import { PlatformInvitationsController } from './platform-invitations.controller';
 
 @Module({
   imports: [DevicesModule, LockAccessModule, MailModule, ResidentsModule, UnitsModule],
   controllers: [InvitationsController, PlatformInvitationsController],
-  providers: [InvitationsService],
-  exports: [InvitationsService],
+  providers: [InvitationsService, PendingInvitationsService],
+  exports: [InvitationsService, PendingInvitationsService],
 })
 export class InvitationsModule {}

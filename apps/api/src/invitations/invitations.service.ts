@@ -6,13 +6,11 @@ import {
   type InvitationPreview,
   type InvitationRequest,
   type InvitationSummary,
-  type InvitedLockGrant,
-  invitedLockGrantSchema,
   toIsoString,
 } from '@casita/contracts';
 import { Inject, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import { ApiError, requireFound } from '../common/api-error';
 import { AppClock } from '../common/app-clock';
@@ -22,15 +20,14 @@ import { SecretCipher } from '../common/secret-cipher';
 import { type AppConfig, extractMailAddress } from '../config/app-config';
 import { Database } from '../database/database';
 import { DevicesService } from '../devices/devices.service';
-import type { DeviceRow } from '../devices/devices.table';
 import { LockAccessService } from '../lock-access/lock-access.service';
-import { supportsPinProgramming } from '../lock-access/pin-slots.service';
 import { MailService } from '../mail/mail.service';
 import { ResidentsService } from '../residents/residents.service';
 import type { ResidentRow } from '../residents/residents.table';
 import { UnitsService } from '../units/units.service';
 import { createInvitationMail } from './invitation-mail';
 import { type InvitationRow, invitations } from './invitations.table';
+import { PendingInvitationsService } from './pending-invitations.service';
 
 const DEFAULT_LIFETIME_MS = 14 * DAY_MS;
 
@@ -56,6 +53,7 @@ export class InvitationsService {
     private readonly residents: ResidentsService,
     private readonly devices: DevicesService,
     private readonly lockAccess: LockAccessService,
+    private readonly pendingInvitations: PendingInvitationsService,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
@@ -140,12 +138,12 @@ export class InvitationsService {
       systemLanguage: language,
       moveInAt,
     });
-    for (const grant of this.decryptGrants(invitation)) {
+    for (const grant of this.pendingInvitations.decryptGrants(invitation)) {
       const isLockStillAssigned = this.devices.findDevice(grant.deviceId) !== undefined;
       if (isLockStillAssigned) this.lockAccess.grantAccess(resident, grant.deviceId, grant);
     }
-    this.revokeOlderInvitations(invitation);
-    this.updateInvitation(invitation.id, { status: 'accepted', lockAccessCipher: null });
+    this.pendingInvitations.revokeOlderInvitations(invitation);
+    this.pendingInvitations.closeInvitation(invitation.id, 'accepted');
     return resident;
   }
 
@@ -156,32 +154,7 @@ export class InvitationsService {
         `invitation ${invitationId} is accepted; move the resident out instead`,
       );
     }
-    this.updateInvitation(invitationId, { status: 'revoked', lockAccessCipher: null });
-  }
-
-  revokePendingInvitations(resident: ResidentRow): void {
-    for (const invitation of this.listPendingInvitations(resident))
-      this.revokeInvitation(invitation.id);
-  }
-
-  /** Prevents an invitation that is still pending from restoring superseded access to a lock. */
-  removePendingGrants(resident: ResidentRow, deviceId: string): void {
-    for (const invitation of this.listPendingInvitations(resident)) {
-      const grants = this.decryptGrants(invitation).filter((grant) => grant.deviceId !== deviceId);
-      this.updateInvitation(invitation.id, {
-        lockAccessCipher: this.cipher.encryptText(JSON.stringify(grants)),
-      });
-    }
-  }
-
-  /** Throws 409 when an unexpired invitation to another address grants `pin` for `lock`. */
-  assertPinIsUnreserved(lock: DeviceRow, pin: string, email: string): void {
-    const isReserved = this.listUnitInvitations(lock.unitId)
-      .filter((invitation) => invitation.email !== email && invitation.expiresAt > this.clock.now())
-      .flatMap((invitation) => this.decryptGrants(invitation))
-      .some((grant) => grant.deviceId === lock.id && grant.pin === pin);
-    if (isReserved && supportsPinProgramming(lock))
-      throw new ApiError('conflict', `pin: a pending invitation has this PIN for lock ${lock.id}`);
+    this.pendingInvitations.closeInvitation(invitationId, 'revoked');
   }
 
   private validateRequest({ unitId, email, moveInAt, lockAccess }: InvitationRequest): void {
@@ -196,31 +169,8 @@ export class InvitationsService {
     for (const grant of lockAccess ?? []) {
       const lock = this.lockAccess.getGrantableLock(unitId, grant.deviceId, grant);
       this.lockAccess.assertPinIsUnshared(lock, grant.pin, resident?.id);
-      this.assertPinIsUnreserved(lock, grant.pin, email);
+      this.pendingInvitations.assertPinIsUnreserved(lock, grant.pin, email);
     }
-  }
-
-  /** An older invitation would restore the lock access that `invitation` replaces. */
-  private revokeOlderInvitations(invitation: InvitationRow): void {
-    const pendingIds = this.listPendingInvitations(invitation).map(({ id }) => id);
-    for (const id of pendingIds.slice(0, pendingIds.indexOf(invitation.id)))
-      this.revokeInvitation(id);
-  }
-
-  private listPendingInvitations(recipient: { unitId: string; email: string }): InvitationRow[] {
-    return this.listUnitInvitations(recipient.unitId).filter(
-      ({ email }) => email === recipient.email,
-    );
-  }
-
-  /** Lists the unit's pending invitations, oldest first. */
-  private listUnitInvitations(unitId: string): InvitationRow[] {
-    return this.database.orm
-      .select()
-      .from(invitations)
-      .where(and(eq(invitations.unitId, unitId), eq(invitations.status, 'pending')))
-      .orderBy(sql`rowid`)
-      .all();
   }
 
   private findByCode(code: string): InvitationRow | undefined {
@@ -229,21 +179,6 @@ export class InvitationsService {
       .from(invitations)
       .where(eq(invitations.codeHash, this.cipher.hashCode(code)))
       .get();
-  }
-
-  private decryptGrants({ lockAccessCipher }: InvitationRow): InvitedLockGrant[] {
-    if (lockAccessCipher === null) return [];
-    return invitedLockGrantSchema
-      .array()
-      .parse(JSON.parse(this.cipher.decryptText(lockAccessCipher)));
-  }
-
-  private updateInvitation(invitationId: string, changes: Partial<InvitationRow>): void {
-    this.database.orm
-      .update(invitations)
-      .set(changes)
-      .where(eq(invitations.id, invitationId))
-      .run();
   }
 
   private toSummary({ id, status, expiresAt }: InvitationRow): InvitationSummary {

@@ -11,7 +11,7 @@ import { DeviceAssignmentService } from '../devices/device-assignment.service';
 import { DevicePresenter } from '../devices/device-presenter';
 import { DevicesService } from '../devices/devices.service';
 import { HubsService } from '../hub/hubs.service';
-import { InvitationsService } from '../invitations/invitations.service';
+import { PendingInvitationsService } from '../invitations/pending-invitations.service';
 import { LockAccessService } from '../lock-access/lock-access.service';
 import { RevocationsService } from '../lock-access/revocations.service';
 import { ResidentsService } from '../residents/residents.service';
@@ -35,7 +35,7 @@ export class UnitManagementService {
     private readonly assignments: DeviceAssignmentService,
     private readonly lockAccess: LockAccessService,
     private readonly revocations: RevocationsService,
-    private readonly invitations: InvitationsService,
+    private readonly pendingInvitations: PendingInvitationsService,
   ) {}
 
   describeUnit(unitId: string): PlatformUnit {
@@ -61,9 +61,9 @@ export class UnitManagementService {
     const resident = this.residents.getResident(residentId);
     const lock = this.lockAccess.getGrantableLock(resident.unitId, deviceId, request);
     this.lockAccess.assertPinIsUnshared(lock, request.pin, resident.id);
-    this.invitations.assertPinIsUnreserved(lock, request.pin, resident.email);
+    this.pendingInvitations.assertPinIsUnreserved(lock, request.pin, resident.email);
     return this.database.runTransaction(() => {
-      this.invitations.removePendingGrants(resident, deviceId);
+      this.pendingInvitations.removeGrants(resident, deviceId);
       return this.lockAccess.grantAccess(resident, deviceId, request);
     });
   }
@@ -72,7 +72,7 @@ export class UnitManagementService {
     const resident = this.residents.getResident(residentId);
     const lock = this.devices.getDevice(deviceId);
     this.database.runTransaction(() => {
-      this.invitations.removePendingGrants(resident, lock.id);
+      this.pendingInvitations.removeGrants(resident, lock.id);
       this.lockAccess.revokeResidentAccess(resident.id, lock.id);
     });
   }
@@ -82,7 +82,7 @@ export class UnitManagementService {
     this.database.runTransaction(() => {
       this.residents.markMovedOut(resident);
       this.pushTokens.deleteResidentTokens(resident.id);
-      this.invitations.revokePendingInvitations(resident);
+      this.pendingInvitations.revokeInvitations(resident);
       this.lockAccess.revokeResidentAccess(resident.id);
     });
   }
