@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:net';
 
@@ -17,9 +18,20 @@ export async function startListening(
   return address.port;
 }
 
+// Below the ephemeral range, from which the kernel could give a released port to another socket.
+const MAX_CANDIDATE_PORT = 32_000;
+let candidatePort = randomInt(20_000, 30_000);
+
+/** For a server that starts later or restarts on the same port. */
 export async function findFreePort(): Promise<number> {
-  const server = createServer();
-  const port = await startListening(server);
-  await once(server.close(), 'close');
-  return port;
+  while (candidatePort < MAX_CANDIDATE_PORT) {
+    candidatePort += 1;
+    const server = createServer();
+    const port = await startListening(server, candidatePort).catch(() => null);
+    if (port === null) continue;
+
+    await once(server.close(), 'close');
+    return port;
+  }
+  throw new Error(`No port up to ${MAX_CANDIDATE_PORT} is free`);
 }
